@@ -1,0 +1,17 @@
+export const GUTTER = 20;
+export const CONTENT_WIDTH = 576;
+export const TAB_BAR_HEIGHT = 68;
+
+/** Centres content and keeps it readable on wide screens. */
+export const COLUMN = {
+  width: '100%',
+  maxWidth: CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: GUTTER,
+} as const;
+
+export const CARD_SHADOW = { boxShadow: '0 1px 3px rgba(9, 9, 11, 0.07)' } as const;
+export const FLOATING_SHADOW = { boxShadow: '0 6px 24px rgba(9, 9, 11, 0.16)' } as const;
+
+/** Longer than the gap in a double tap, and shorter than it takes to read a sheet. */
+export const DOUBLE_TAP_MS = 450;
