@@ -1,0 +1,10 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { useConnectionStore } from '@/stores/connection-store';
+
+/** A server that answers only with errors counts as offline too: what is shown is just as old. */
+export function useConnection(): { offline: boolean; lastUpdatedAt: number | null } {
+  return useConnectionStore(
+    useShallow(({ offline, behind, lastUpdatedAt }) => ({ offline: offline || behind, lastUpdatedAt })),
+  );
+}

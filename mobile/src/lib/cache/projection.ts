@@ -1,0 +1,79 @@
+import {
+  applyChange,
+  bayConcerned,
+  bayRefusal,
+  isOnSite,
+  occupantsOf,
+  withHolder,
+  type Bay,
+  type Outcome,
+  type Schedule,
+  type YardChange,
+} from '@dock-scheduling/domain';
+
+import type { BayOption, PendingChange } from '../sync/types';
+import type { ScheduleCache } from './schedule-cache';
+
+type Source = Pick<ScheduleCache, 'schedules' | 'bays'>;
+
+/** The yard as it will be once the pending changes are in, worked out by the rules that the server runs. */
+export class Projection {
+  private readonly moved = new Map<string, Schedule>();
+  private readonly onSite = new Map<string, Schedule>();
+
+  constructor(
+    private readonly source: Source,
+    pending: readonly PendingChange[],
+  ) {
+    for (const schedule of source.schedules.values()) {
+      if (isOnSite(schedule.status)) this.onSite.set(schedule.id, schedule);
+    }
+    // A change that no longer applies is already in the snapshot, or is about to be refused.
+    for (const { scheduleId, change, tappedAt } of pending) {
+      if (change.action !== 'notes') this.apply(scheduleId, change, Date.parse(tappedAt));
+    }
+  }
+
+  schedule(id: string): Schedule | undefined {
+    return this.moved.get(id) ?? this.source.schedules.get(id);
+  }
+
+  bay(id: string | null): Bay | undefined {
+    const bay = id === null ? undefined : this.source.bays.get(id);
+    if (!bay) return undefined;
+    const projected = withHolder(bay, [...this.onSite.values()]);
+    // The server's word stands for a holder that the phone has not cached.
+    return projected.heldBy === null && bay.heldBy !== null && !this.schedule(bay.heldBy) ? bay : projected;
+  }
+
+  baysAt(locationId: string): Bay[] {
+    return [...this.source.bays.values()]
+      .filter((bay) => bay.locationId === locationId)
+      .map((bay) => this.bay(bay.id) ?? bay)
+      .sort((a, b) => a.kind.localeCompare(b.kind) || a.code.localeCompare(b.code, 'en', { numeric: true }));
+  }
+
+  bayOptions(scheduleId: string): BayOption[] {
+    const schedule = this.schedule(scheduleId);
+    const onSite = [...this.onSite.values()];
+    return (schedule ? this.baysAt(schedule.locationId) : []).map((bay) => ({
+      bay,
+      occupants: occupantsOf(bay, onSite),
+      refusal: bayRefusal(bay, scheduleId),
+      current: bay.id === schedule?.bayId,
+    }));
+  }
+
+  judge(schedule: Schedule, change: YardChange, tappedAt: number): Outcome {
+    return applyChange(schedule, change, { tappedAt, now: tappedAt, bay: this.bay(bayConcerned(schedule, change)) });
+  }
+
+  private apply(scheduleId: string, change: YardChange, tappedAt: number): void {
+    const schedule = this.schedule(scheduleId);
+    const outcome = schedule && this.judge(schedule, change, tappedAt);
+    if (!outcome?.ok) return;
+    this.moved.set(scheduleId, outcome.schedule);
+    if (isOnSite(outcome.schedule.status)) this.onSite.set(scheduleId, outcome.schedule);
+    else this.onSite.delete(scheduleId);
+  }
+}

@@ -1,0 +1,147 @@
+import { nextStep, noteBodyField, toInstant, type Base, type Schedule } from '@dock-scheduling/domain';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { Projection } from '../cache/projection';
+import type { ScheduleCache } from '../cache/schedule-cache';
+import { ApiError } from '../http/api-error';
+import { createSerial } from '../sync/serial';
+import { Signal } from '../sync/signal';
+import type { QueuedChange, RecordResult, RetryAnswers, RetryOutcome, Sighting } from '../sync/types';
+import type { ConflictChain } from './lanes';
+import type { Outbox } from './outbox';
+import type { OutboxItem } from './outbox-item';
+import { planRetry, type PlannedChange } from './retry-plan';
+
+type YardDraft = Exclude<QueuedChange, { action: 'notes' }>;
+
+export interface RecorderParts {
+  outbox: Outbox;
+  cache: ScheduleCache;
+  now: () => number;
+  loadDetail: (scheduleId: string) => Promise<void>;
+}
+
+/** Turns what the user does into outbox items. Its promises resolve once the items are stored, without the network. */
+export class Recorder {
+  /** An arrival that the phone can already tell will lose its planned bay. */
+  readonly losesBay = new Signal<OutboxItem>();
+  private readonly serial = createSerial();
+  private readonly spent = new WeakSet<Sighting>();
+  private readonly lastRecorded = new Map<string, OutboxItem>();
+
+  constructor(private readonly parts: RecorderParts) {}
+
+  look(scheduleId: string): Sighting | undefined {
+    const schedule = this.project().schedule(scheduleId);
+    if (!schedule) return undefined;
+    const step = nextStep(schedule.status);
+    return {
+      schedule,
+      step,
+      needsBay: step === 'unloading' && schedule.bayId === null,
+      base: this.parts.outbox.baseFor(schedule),
+      lastRecordedKey: this.lastRecorded.get(scheduleId)?.key,
+    };
+  }
+
+  async recordStep(seen: Sighting): Promise<RecordResult> {
+    return seen.step ? this.record(seen, { action: 'transition', step: seen.step }) : 'invalid_step';
+  }
+
+  async recordBay(seen: Sighting, bayId: string): Promise<RecordResult> {
+    if (bayId === seen.schedule.bayId) return 'repeat';
+    const bay = this.parts.cache.bays.get(bayId);
+    return bay ? this.record(seen, { action: 'bay', bayId, bayCode: bay.code }) : 'not_found';
+  }
+
+  async recordNote(scheduleId: string, text: string): Promise<void> {
+    const schedule = this.parts.cache.schedules.get(scheduleId);
+    if (!schedule) throw new ApiError('not_found');
+    const change = { action: 'notes', body: noteBodyField.parse(text) } as const;
+    const tappedAt = toInstant(this.parts.now());
+    await this.serial(() => this.save(schedule, { change, tappedAt, seenBayId: null }, null));
+  }
+
+  async tryAgain(conflictId: string, answers: RetryAnswers = {}): Promise<RetryOutcome> {
+    const scheduleId = this.conflict(conflictId)?.refused.scheduleId;
+    if (scheduleId && !this.parts.cache.schedules.has(scheduleId)) {
+      try {
+        await this.parts.loadDetail(scheduleId);
+      } catch (error) {
+        const isGone = error instanceof ApiError && error.code === 'not_found';
+        return { type: 'impossible', code: isGone ? 'not_found' : 'unavailable' };
+      }
+    }
+    return this.serial(() => this.replace(conflictId, answers));
+  }
+
+  dismiss(conflictId: string): Promise<void> {
+    return this.serial(async () => {
+      const conflict = this.conflict(conflictId);
+      if (conflict) await this.parts.outbox.discard([conflict.refused, ...conflict.heldBack]);
+    });
+  }
+
+  /** Resolves when all that was tapped so far is stored, or has failed. */
+  idle(): Promise<void> {
+    return this.serial(() => Promise.resolve());
+  }
+
+  private record(seen: Sighting, change: YardDraft): Promise<RecordResult> {
+    const tappedAt = this.parts.now();
+    return this.serial(async () => {
+      const { schedule } = seen;
+      const last = this.lastRecorded.get(schedule.id);
+      const sinceLooking = last?.key === seen.lastRecordedKey ? undefined : last;
+      if (this.spent.has(seen) || shallow<QueuedChange | undefined>(sinceLooking?.change, change)) return 'repeat';
+      const outcome = this.project().judge(schedule, change, tappedAt);
+      if (!outcome.ok) return outcome.code;
+
+      // The user's own change from the same view hides nobody else's, so this one may follow it.
+      const base = sinceLooking && shallow(sinceLooking.base, seen.base) ? { after: sinceLooking.key } : seen.base;
+      const item = await this.save(
+        schedule,
+        { change, tappedAt: toInstant(tappedAt), seenBayId: schedule.bayId },
+        base,
+      );
+      this.spent.add(seen);
+      if (outcome.history.some(({ type }) => type === 'bay_cleared')) this.losesBay.emit(item);
+      return 'saved';
+    });
+  }
+
+  /** A crash part-way leaves both old and new. Trying again then skips what the new items have recorded. */
+  private async replace(conflictId: string, answers: RetryAnswers): Promise<RetryOutcome> {
+    const { outbox } = this.parts;
+    const conflict = this.conflict(conflictId);
+    if (!conflict) return { type: 'done', queued: 0, skipped: 0 };
+    const projection = this.project();
+    const schedule = projection.schedule(conflict.refused.scheduleId);
+    if (!schedule) return { type: 'impossible', code: 'not_found' };
+    const plan = planRetry(conflict, schedule, projection, answers);
+    if (plan.type !== 'plan') return plan;
+
+    let base = outbox.baseFor(schedule);
+    for (const planned of plan.changes) {
+      const item = await this.save(schedule, planned, planned.change.action === 'notes' ? null : base);
+      base = { after: item.key };
+    }
+    await outbox.discard([conflict.refused, ...conflict.heldBack]);
+    return { type: 'done', queued: plan.changes.length, skipped: plan.skipped };
+  }
+
+  private async save(schedule: Schedule, planned: PlannedChange, base: Base | null): Promise<OutboxItem> {
+    const { id: scheduleId, locationId, plate, supplierName } = schedule;
+    const item = await this.parts.outbox.add({ scheduleId, locationId, plate, supplierName, ...planned, base });
+    if (base) this.lastRecorded.set(scheduleId, item);
+    return item;
+  }
+
+  private conflict(id: string): ConflictChain | undefined {
+    return this.parts.outbox.lanes.conflicts.find((conflict) => conflict.id === id);
+  }
+
+  private project(): Projection {
+    return new Projection(this.parts.cache, this.parts.outbox.lanes.pending);
+  }
+}
