@@ -1,0 +1,63 @@
+import { STEP_FLOW, STEPS, nextStep, type Schedule } from '@dock-scheduling/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/kit/icon';
+import { Text } from '@/components/kit/text';
+import { STATUS_LOOKS } from '@/constants/status-looks';
+import { formatTime } from '@/lib/format';
+import { t } from '@/lib/text';
+
+function Link({ shown, reached }: { shown: boolean; reached: boolean }): ReactNode {
+  return <View className={`h-[3px] flex-1 ${!shown ? 'bg-transparent' : reached ? 'bg-accent' : 'bg-line'}`} />;
+}
+
+export function ProgressLine({ schedule, timezone }: { schedule: Schedule; timezone: string }): ReactNode {
+  const times = STEPS.map((step) => schedule[STEP_FLOW[step].stamps]);
+  const next = nextStep(schedule.status);
+  return (
+    <View testID="progress-line" className="-mx-3 flex-row">
+      {STEPS.map((step, index) => {
+        const at = times[index];
+        const time = at ? formatTime(at, timezone) : null;
+        const name = t(`status.${step}`);
+        const ring = step === next ? 'border-ink bg-card' : 'border-fill bg-fill';
+        return (
+          <View
+            key={step}
+            accessible
+            role="img"
+            aria-label={time ? t('steps.done', { step: name, time }) : t('steps.notYet', { step: name })}
+            className="flex-1"
+          >
+            <View className="mb-1.5 flex-row items-center">
+              <Link shown={index > 0} reached={time !== null} />
+              <View
+                className={`h-10 w-10 items-center justify-center rounded-full border-2 ${time ? 'border-accent bg-accent' : ring}`}
+              >
+                <Icon
+                  size={20}
+                  name={time ? 'check' : STATUS_LOOKS[step].icon}
+                  color={time ? 'on-accent' : step === next ? 'ink' : 'edge'}
+                />
+              </View>
+              <Link shown={index < STEPS.length - 1} reached={Boolean(times[index + 1])} />
+            </View>
+            <Text
+              variant="tiny"
+              align="center"
+              color={time || step === next ? 'ink' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {name}
+            </Text>
+            <Text variant="small" align="center" color="muted" maxFontSizeMultiplier={1.4}>
+              {time ?? t('common.none')}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

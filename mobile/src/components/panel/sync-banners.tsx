@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/kit/banner';
+import { OfflineBanner } from '@/components/queue/offline-banner';
+import { summarizeQueue } from '@/components/queue/queue-summary';
+import { COLUMN } from '@/constants/layout';
+import { useQueueCounts } from '@/hooks/queue/use-queue-counts';
+import { useConnection } from '@/hooks/sync/use-connection';
+import { useLasting } from '@/hooks/use-lasting';
+
+/** Stays above the list: the connection, and the count of changes that are not on the server. */
+export function SyncBanners(): ReactNode {
+  const navigation = useNavigation();
+  const { offline } = useConnection();
+  const { waiting, conflicts } = useQueueCounts();
+  const slow = useLasting(waiting > 0);
+  const showsQueue = conflicts > 0 || slow || (offline && waiting > 0);
+  if (!offline && !showsQueue) return null;
+  return (
+    <View className="gap-2 pb-2" style={COLUMN}>
+      <OfflineBanner />
+      {showsQueue && (
+        <Banner
+          testID="queue-banner"
+          icon={conflicts > 0 ? 'alert' : 'sync'}
+          tone={conflicts > 0 ? 'red' : 'blue'}
+          message={summarizeQueue({ waiting, conflicts })}
+          onPress={() => navigation.navigate('Queue')}
+        />
+      )}
+    </View>
+  );
+}

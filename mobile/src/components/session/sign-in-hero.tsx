@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+
+import { Text } from '@/components/kit/text';
+import { COLUMN } from '@/constants/layout';
+import { MARK } from '@/constants/mark';
+import { PALETTES } from '@/constants/palette';
+import { t } from '@/lib/text';
+
+const { accent, card, fill, night } = PALETTES.dark;
+
+const FULL_HEIGHT = 320;
+/** Below this there is no room for the drawing. */
+const SHORT_WINDOW = 700;
+
+const DOOR_PITCH = 124;
+const DOORS = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
+
+function ShutDoor(): ReactNode {
+  return (
+    <>
+      <Rect x={-48} y={20} width={96} height={150} rx={14} fill={card} stroke={fill} strokeWidth={2} />
+      <Path d="M-48 44h96M-48 66h96M-48 88h96M-48 110h96M-48 132h96" stroke={fill} strokeWidth={2} />
+    </>
+  );
+}
+
+/** The one open door, lit, with a truck in it. */
+function OpenDoor(): ReactNode {
+  return (
+    <>
+      <Rect x={-48} y={20} width={96} height={150} rx={14} fill={accent} />
+      <Path d="M-48 34h96M-48 44h96" stroke={night} strokeWidth={2} />
+      <Rect x={-29} y={60} width={58} height={66} rx={10} fill={night} />
+      <Rect x={-21} y={69} width={42} height={22} rx={4} fill={accent} />
+      <Path d="M-20 110h5M15 110h5M-7 104h14M-7 111h14" stroke={accent} strokeWidth={4} strokeLinecap="round" />
+      <Path d="M-19 124v10M19 124v10" stroke={night} strokeWidth={12} strokeLinecap="round" />
+      <Path d="M-36 74v12M36 74v12" stroke={night} strokeWidth={5} strokeLinecap="round" />
+    </>
+  );
+}
+
+export function SignInHero(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const tall = height >= SHORT_WINDOW;
+  return (
+    <View
+      className="justify-between bg-night"
+      style={{ minHeight: tall ? FULL_HEIGHT : 0, paddingTop: top + (tall ? 40 : 20) }}
+    >
+      <View className={`flex-row items-center justify-center gap-3 ${tall ? '' : 'pb-14'}`} style={COLUMN}>
+        <Svg aria-hidden width={48} height={48} viewBox={`0 0 ${MARK.grid} ${MARK.grid}`}>
+          <Path
+            d={MARK.path}
+            fill="none"
+            stroke={accent}
+            strokeWidth={MARK.strokeWidth}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+        <View className="shrink">
+          <Text variant="title" color="on-night">
+            {t('common.appName')}
+          </Text>
+          <Text variant="small" color="accent">
+            {t('signIn.tagline')}
+          </Text>
+        </View>
+      </View>
+      {tall && (
+        <Svg aria-hidden width={width} height={172}>
+          {DOORS.map((place) => (
+            <G key={place} transform={`translate(${width / 2 + place * DOOR_PITCH} 0)`}>
+              {place === 0 ? <OpenDoor /> : <ShutDoor />}
+            </G>
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}
