@@ -7,7 +7,7 @@ export const ERRORS = {
   not_found: { status: 404, message: 'Not found' },
   unknown_account: {
     status: 404,
-    message: 'No account has this e-mail. Contact your company administrator.',
+    message: 'No active account has this e-mail. Contact your company administrator.',
   },
   stale_write: { status: 409, message: 'Updated by someone else – reloaded' },
   too_large: { status: 413, message: 'The request is too large' },

@@ -19,3 +19,8 @@ export function cleanScannedCode(scanned: string): string {
 export function matchKey(code: string): string {
   return code.trim().toUpperCase();
 }
+
+/** People write one tax id with and without its dots, slashes, hyphens and spaces. */
+export function taxIdKey(taxId: string): string {
+  return matchKey(taxId).replace(/[\s./-]/g, '');
+}

@@ -10,3 +10,8 @@ export function orderStatusFrom(statuses: readonly Status[]): OrderStatus {
   if (received === 0) return 'open';
   return received === standing.length ? 'received' : 'partial';
 }
+
+/** Whether a schedule's move between these statuses can change the status of its orders. */
+export function affectsOrders(before: Status, after: Status): boolean {
+  return before !== after && [before, after].some((status) => status === 'received' || FELL_THROUGH.includes(status));
+}
