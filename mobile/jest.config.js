@@ -1,0 +1,42 @@
+/** Packages that ship only source or ES modules. */
+const COMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  'nativewind',
+  'standard-navigation',
+  'gifted-charts-core',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/native-modules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/support/each-test.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${COMPILED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/screens/support/no-styles.ts',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@gorhom/bottom-sheet$': require.resolve('@gorhom/bottom-sheet/src/index.ts'),
+    // Node's build, since the tests talk to a real stand-in and have no XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
+  },
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/screens/support/start-stand-in.ts',
+  globalTeardown: '<rootDir>/test/screens/support/stop-stand-in.ts',
+  // Each test resets the one stand-in.
+  maxWorkers: 1,
+  testTimeout: 120_000,
+};

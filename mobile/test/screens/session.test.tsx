@@ -1,0 +1,52 @@
+import { render, screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
+
+import { Root } from '@/app/root';
+
+import { MANAGER, OPERATOR, press, signIn, standIn, submitSignIn, type } from './support/app';
+
+test('Sign-in refuses a wrong password', async () => {
+  render(<Root />);
+
+  await submitSignIn(OPERATOR, 'wrong');
+
+  expect(await screen.findByText('Invalid credentials')).toBeOnTheScreen();
+});
+
+test('the server address is a setting, checked before it is saved', async () => {
+  render(<Root />);
+  await press(`Server: ${standIn.url}`);
+
+  await type('Server address', 'not an address');
+  await press('Save');
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue('not an address');
+
+  await type('Server address', `${standIn.url}/elsewhere/`);
+  await press('Save');
+  await press(`Server: ${standIn.url}/elsewhere`);
+  await type('Server address', standIn.url);
+  await press('Save');
+  expect(await screen.findByRole('button', { name: `Server: ${standIn.url}` })).toBeOnTheScreen();
+});
+
+test('a manager picks a location, a theme, and signs out', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await signIn(MANAGER);
+  expect(await screen.findByText('No deliveries scheduled today')).toBeOnTheScreen();
+
+  await press(/^Location: /);
+  await press('South DC', 'radio');
+  expect(await screen.findByRole('button', { name: 'Location: South DC' })).toBeOnTheScreen();
+
+  await press('Settings', 'tab');
+  await press('Dark', 'radio');
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+  expect(await screen.findByTestId('sign-in')).toBeOnTheScreen();
+});

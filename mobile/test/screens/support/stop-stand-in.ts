@@ -1,0 +1,5 @@
+declare const stopStandIn: () => Promise<void>;
+
+export default async function tearDown() {
+  await stopStandIn();
+}
