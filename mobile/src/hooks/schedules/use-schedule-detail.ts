@@ -24,10 +24,10 @@ export interface ScheduleDetailView {
   refresh: () => Promise<void>;
 }
 
-function stateWithoutDetail(error: Error | null, offline: boolean): ScheduleDetailView['state'] {
+function stateWithoutDetail(error: Error | null, isFetching: boolean, offline: boolean): ScheduleDetailView['state'] {
   if (error instanceof ApiError && error.code === 'not_found') return 'notFound';
   if (offline || isNoAnswer(error)) return 'offline';
-  return error ? 'failed' : 'loading';
+  return isFetching ? 'loading' : 'failed';
 }
 
 function isIn(detail: ScheduleDetail | undefined, key: string): boolean {
@@ -45,7 +45,7 @@ export function useScheduleDetail(id: string): ScheduleDetailView {
         .sort((a, b) => Date.parse(a.tappedAt) - Date.parse(b.tappedAt)),
     ),
   );
-  const { error, refetch } = useQuery({
+  const { error, isFetching, refetch } = useQuery({
     queryKey: detailQueryKey(id),
     // The reply goes to the cache, which keeps the newest copy and has it offline.
     queryFn: ({ signal }) => engine.workspace.catchUp.loadDetail(id, signal).then(() => true),
@@ -63,5 +63,5 @@ export function useScheduleDetail(id: string): ScheduleDetailView {
     await refetch();
   }, [refetch]);
 
-  return { row, detail, state: detail ? 'ready' : stateWithoutDetail(error, offline), pending, refresh };
+  return { row, detail, state: detail ? 'ready' : stateWithoutDetail(error, isFetching, offline), pending, refresh };
 }

@@ -11,7 +11,8 @@ import {
   type YardChange,
 } from '@dock-scheduling/domain';
 
-import type { BayOption, PendingChange } from '../sync/types';
+import type { OutboxItem } from '../outbox/outbox-item';
+import type { BayOption } from '../sync/types';
 import type { ScheduleCache } from './schedule-cache';
 
 type Source = Pick<ScheduleCache, 'schedules' | 'bays'>;
@@ -23,15 +24,12 @@ export class Projection {
 
   constructor(
     private readonly source: Source,
-    pending: readonly PendingChange[],
+    pending: readonly OutboxItem[],
   ) {
     for (const schedule of source.schedules.values()) {
       if (isOnSite(schedule.status)) this.onSite.set(schedule.id, schedule);
     }
-    // A change that no longer applies is already in the snapshot, or is about to be refused.
-    for (const { scheduleId, change, tappedAt } of pending) {
-      if (change.action !== 'notes') this.apply(scheduleId, change, Date.parse(tappedAt));
-    }
+    for (const item of pending) this.apply(item);
   }
 
   schedule(id: string): Schedule | undefined {
@@ -68,10 +66,24 @@ export class Projection {
     return applyChange(schedule, change, { tappedAt, now: tappedAt, bay: this.bay(bayConcerned(schedule, change)) });
   }
 
-  private apply(scheduleId: string, change: YardChange, tappedAt: number): void {
-    const schedule = this.schedule(scheduleId);
-    const outcome = schedule && this.judge(schedule, change, tappedAt);
-    if (!outcome?.ok) return;
+  /**
+   * The bay rules were met when the user tapped. If a colleague has taken the dock since, that is the server's to
+   * refuse: until it does, the user's steps stay on screen, so that nobody records them a second time.
+   */
+  private apply({ scheduleId, change, tappedAt, seenBayId }: OutboxItem): void {
+    const known = this.schedule(scheduleId);
+    if (!known || change.action === 'notes') return;
+    const isUnloading = change.action === 'transition' && change.step === 'unloading';
+    const schedule = isUnloading ? { ...known, bayId: known.bayId ?? seenBayId } : known;
+    const bay = this.bay(bayConcerned(schedule, change));
+    const time = Date.parse(tappedAt);
+    const outcome = applyChange(schedule, change, {
+      tappedAt: time,
+      now: time,
+      bay: bay && change.action === 'bay' ? { ...bay, active: true, heldBy: null } : bay,
+    });
+    // A change that no longer applies is already in the snapshot, or is about to be refused.
+    if (!outcome.ok) return;
     this.moved.set(scheduleId, outcome.schedule);
     if (isOnSite(outcome.schedule.status)) this.onSite.set(scheduleId, outcome.schedule);
     else this.onSite.delete(scheduleId);

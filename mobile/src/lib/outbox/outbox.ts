@@ -73,8 +73,8 @@ export class Outbox {
   }
 
   /** Oldest first, and no further than a failure: an item left behind its successors would be built on again. */
-  releaseAccepted(keys: number): Promise<void> {
-    const due = this.accepted.slice(0, keys);
+  releaseAccepted(count: number): Promise<void> {
+    const due = this.accepted.slice(0, count);
     return this.removals(async () => {
       for (const key of due) {
         if (this.accepted[0] !== key) continue;

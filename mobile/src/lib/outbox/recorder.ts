@@ -1,4 +1,4 @@
-import { nextStep, noteBodyField, toInstant, type Base, type Schedule } from '@dock-scheduling/domain';
+import { nextStep, noteBodyField, toInstant, type Base, type Instant, type Schedule } from '@dock-scheduling/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { Projection } from '../cache/projection';
@@ -11,6 +11,8 @@ import type { ConflictChain } from './lanes';
 import type { Outbox } from './outbox';
 import type { OutboxItem } from './outbox-item';
 import { planRetry, type PlannedChange } from './retry-plan';
+
+const SAME_MOMENT_MS = 1000;
 
 type YardDraft = Exclude<QueuedChange, { action: 'notes' }>;
 
@@ -28,6 +30,7 @@ export class Recorder {
   private readonly serial = createSerial();
   private readonly spent = new WeakSet<Sighting>();
   private readonly lastRecorded = new Map<string, OutboxItem>();
+  private lastNote: OutboxItem | undefined;
 
   constructor(private readonly parts: RecorderParts) {}
 
@@ -59,7 +62,10 @@ export class Recorder {
     if (!schedule) throw new ApiError('not_found');
     const change = { action: 'notes', body: noteBodyField.parse(text) } as const;
     const tappedAt = toInstant(this.parts.now());
-    await this.serial(() => this.save(schedule, { change, tappedAt, seenBayId: null }, null));
+    await this.serial(async () => {
+      if (!this.hasNote(scheduleId, change.body, tappedAt))
+        await this.save(schedule, { change, tappedAt, seenBayId: null }, null);
+    });
   }
 
   async tryAgain(conflictId: string, answers: RetryAnswers = {}): Promise<RetryOutcome> {
@@ -120,21 +126,38 @@ export class Recorder {
     if (!schedule) return { type: 'impossible', code: 'not_found' };
     const plan = planRetry(conflict, schedule, projection, answers);
     if (plan.type !== 'plan') return plan;
+    const changes = plan.changes.filter(
+      ({ change, tappedAt }) => change.action !== 'notes' || !this.hasNote(schedule.id, change.body, tappedAt),
+    );
 
     let base = outbox.baseFor(schedule);
-    for (const planned of plan.changes) {
+    for (const planned of changes) {
       const item = await this.save(schedule, planned, planned.change.action === 'notes' ? null : base);
       base = { after: item.key };
     }
     await outbox.discard([conflict.refused, ...conflict.heldBack]);
-    return { type: 'done', queued: plan.changes.length, skipped: plan.skipped };
+    return { type: 'done', queued: changes.length, skipped: plan.skipped };
   }
 
   private async save(schedule: Schedule, planned: PlannedChange, base: Base | null): Promise<OutboxItem> {
     const { id: scheduleId, locationId, plate, supplierName } = schedule;
     const item = await this.parts.outbox.add({ scheduleId, locationId, plate, supplierName, ...planned, base });
     if (base) this.lastRecorded.set(scheduleId, item);
+    else this.lastNote = item;
     return item;
+  }
+
+  /** A note has no base to catch a repeat, so the same words at the same moment count as one. */
+  private hasNote(scheduleId: string, body: string, tappedAt: Instant): boolean {
+    const { outbox, cache } = this.parts;
+    const isThen = (time: Instant): boolean => Math.abs(Date.parse(time) - Date.parse(tappedAt)) < SAME_MOMENT_MS;
+    const last = this.lastNote && !this.conflict(this.lastNote.key) ? [this.lastNote] : [];
+    return (
+      [...outbox.lanes.pending, ...last].some(
+        (item) =>
+          item.scheduleId === scheduleId && 'body' in item.change && item.change.body === body && isThen(item.tappedAt),
+      ) || Boolean(cache.details.get(scheduleId)?.notes.some((note) => note.body === body && isThen(note.createdAt)))
+    );
   }
 
   private conflict(id: string): ConflictChain | undefined {

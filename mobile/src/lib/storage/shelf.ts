@@ -37,7 +37,7 @@ export class Shelf<T extends Shelved> {
     const keys = (await keysUnder(storage, prefix)).filter((key) => !this.known.has(key));
     const records: T[] = [];
     for (const [key, text] of keys.length > 0 ? await storage.read(keys) : []) {
-      if (text === null || this.known.has(key)) continue;
+      if (typeof text !== 'string' || this.known.has(key)) continue;
       this.known.add(key);
       const record = schema.safeParse(decodeRecord(text)).data;
       if (record && key === prefix + record.key) records.push(record);

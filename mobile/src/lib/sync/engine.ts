@@ -166,6 +166,7 @@ export class SyncEngine {
     if (!this.link.offline) await this.active?.syncNow();
   }
 
+  /** The app has left the front, and the system may end it at any moment. */
   suspend(): void {
     this.active?.storeCache();
   }

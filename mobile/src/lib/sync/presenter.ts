@@ -51,17 +51,28 @@ export class Presenter {
     const projection = new Projection(cache, pending);
     const rows = drawRows(cache, projection, queue, previous.rows);
     this.todays = this.spansInView();
+    const sections = drawSections(rows, this.todays, previous.sections);
+    const isFetched = locations !== null && updates.length === this.todays.size;
 
     if (locations) publish(views.location, { locations, selectedId: choice.selectedId });
     publish(views.connection, { lastUpdatedAt: updates.length > 0 ? Math.min(...updates) : null });
     publish(views.queue, { ...queue, photos: photos.entries });
     views.board.setState({
-      isLoaded: locations !== null && updates.length === this.todays.size,
-      sections: drawSections(rows, this.todays, previous.sections),
+      isLoaded: isFetched && (sections.length > 0 || this.coversToday()),
+      sections,
       rows,
       details: cache.details,
       projection,
     });
+  }
+
+  /** A cache from before yesterday knows nothing of today, and must not pass for a day without deliveries. */
+  private coversToday(): boolean {
+    const { cache, choice, calendar } = this.parts;
+    return choice.inView.every(
+      ({ id, timezone }) =>
+        (cache.directory.updatedAt[id] ?? 0) >= Date.parse(calendar.today(timezone).cachedSpan.start),
+    );
   }
 
   private spansInView(): Map<string, Span> {

@@ -119,6 +119,7 @@ export class Workspace {
     });
     this.catchUp.settled.listen(() => {
       if (!this.session.hasEnded) publish(views.connection, { behind: this.catchUp.failed });
+      this.storeCache();
     });
     this.sender.answered.listen((verdicts) => {
       for (const { item } of verdicts) if (item.change.action === 'notes') this.reloadDetail(item.scheduleId);
@@ -181,7 +182,6 @@ export class Workspace {
     await this.catchUp.refreshNow();
   }
 
-  /** The system may end the app from here on. */
   storeCache(): void {
     this.cacheFiles.flush().catch(ignore);
   }

@@ -1,0 +1,14 @@
+import { runSeed } from './run';
+import { Backend } from './world/backend';
+
+export interface Assignment {
+  seed: number;
+  trace: boolean;
+}
+
+const opening = Backend.open();
+
+process.on('message', async ({ seed, trace }: Assignment) => {
+  process.send?.(await runSeed(await opening, seed, trace ? console.log : undefined));
+});
+process.on('disconnect', () => process.exit());
