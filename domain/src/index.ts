@@ -4,6 +4,7 @@ export * from './model/records';
 export * from './model/vocabulary';
 export * from './rules/bays';
 export * from './rules/changes';
+export * from './rules/indicators';
 export * from './rules/notifications';
 export * from './rules/orders';
 export * from './rules/panel';

@@ -1,6 +1,10 @@
 import { currentUserRoutes, signInRoutes } from '../auth/routes';
+import { indicatorRoutes } from '../indicators/routes';
+import { notificationRoutes } from '../notifications/routes';
+import { photoRoutes } from '../photos/routes';
 import { scheduleReadRoutes } from '../schedules/read-routes';
 import { scheduleWriteRoutes } from '../schedules/write-routes';
+import { searchRoutes } from '../search/routes';
 import { siteRoutes } from '../sites/routes';
 import { healthRoutes } from './health';
 import type { Routes } from './routes';
@@ -13,4 +17,8 @@ export const SIGNED_IN_ROUTES: readonly Routes[] = [
   siteRoutes,
   scheduleReadRoutes,
   scheduleWriteRoutes,
+  photoRoutes,
+  searchRoutes,
+  indicatorRoutes,
+  notificationRoutes,
 ];

@@ -29,3 +29,6 @@ export const HISTORY_JSON = `json_build_object(
   'id', h.id, 'scheduleId', h.schedule_id, 'type', h.type, 'fromStatus', h.from_status, 'toStatus', h.to_status,
   'payload', h.payload, 'actorId', h.actor_id, 'actorName', (select name from users where id = h.actor_id),
   'at', iso(h.at), 'recordedAt', iso(h.recorded_at), 'changeKey', h.change_key)`;
+
+/** `i` is an invoice and `s` its schedule. */
+export const INVOICE_DETAIL_JSON = `(${INVOICE_JSON}::jsonb || jsonb_build_object('schedule', s.document::jsonb))`;
