@@ -18,6 +18,8 @@ const light = {
   /** Edges that must be seen: an empty step, a sheet's handle, a switch's track. */
   edge: '#8e8e98',
   thumb: '#ffffff',
+  /** What floats over cards, where a shadow alone does not show in the dark. */
+  raised: '#ffffff',
   grey: '#3f3f46',
   'grey-soft': '#e9e9ec',
   green: '#166534',
@@ -49,6 +51,7 @@ const dark: Palette = {
   line: '#27272a',
   edge: '#71717a',
   thumb: '#52525b',
+  raised: '#2c2c31',
   grey: '#d4d4d8',
   'grey-soft': '#323237',
   green: '#86efac',

@@ -14,6 +14,15 @@ export function formatWeight(kilograms: number): string {
   return t('common.kilograms', { weight: formatNumber(kilograms) });
 }
 
+/** Whole minutes up to two hours, then hours and minutes up to two days, then whole days. */
+export function formatSpan(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours < 2) return t('common.minutes', { minutes: totalMinutes });
+  if (hours >= 48) return t('timer.days', { days: Math.floor(hours / 24) });
+  return minutes === 0 ? t('timer.hours', { hours }) : t('timer.hoursAndMinutes', { hours, minutes });
+}
+
 export function formatTime(time: Instant | number, timezone: string): string {
   return formatInTimeZone(time, timezone, t('formats.time'));
 }
@@ -38,7 +47,7 @@ export function formatSlot(slot: Slot, timezone: string): string {
   return `${formatDay(dayAt(slot.slotStart, timezone), 'shortDay')}, ${formatSlotTimes(slot, timezone)}`;
 }
 
-/** Joins the parts of a line that are present. */
+/** Joins the parts of a line that are present. A wrapped line never starts with the dot. */
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.filter(Boolean).join('\u00a0· ');
 }

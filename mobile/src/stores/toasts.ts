@@ -25,5 +25,6 @@ export function showToast(kind: ToastKind, message: string, detail?: string): vo
 }
 
 export function hideToast(): void {
+  clearTimeout(hideTimer);
   useToasts.setState({ current: null });
 }

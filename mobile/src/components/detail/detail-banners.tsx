@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/kit/banner';
 import { OfflineBanner } from '@/components/queue/offline-banner';
+import { useConnection } from '@/hooks/sync/use-connection';
 import { useLasting } from '@/hooks/use-lasting';
 import type { ScheduleRow } from '@/lib/sync/types';
 import { t } from '@/lib/text';
@@ -11,7 +12,9 @@ import { t } from '@/lib/text';
 export function DetailBanners({ row, detail }: { row: ScheduleRow; detail: ScheduleDetail | undefined }): ReactNode {
   const navigation = useNavigation();
   const { status, rejectReason, bayId } = row.schedule;
-  const pending = useLasting(row.pending);
+  const { offline } = useConnection();
+  const slow = useLasting(row.pending);
+  const pending = slow || (offline && row.pending);
   const lostBay =
     status === 'arrived' && bayId === null
       ? detail?.history.find(({ type }) => type === 'bay_cleared')?.payload.bayCode

@@ -21,7 +21,7 @@ export function ProgressLine({ schedule, timezone }: { schedule: Schedule; timez
         const at = times[index];
         const time = at ? formatTime(at, timezone) : null;
         const name = t(`status.${step}`);
-        const ring = step === next ? 'border-ink bg-card' : 'border-fill bg-fill';
+        const ring = step === next ? 'border-dashed border-edge bg-card' : 'border-fill bg-fill';
         return (
           <View
             key={step}
@@ -43,13 +43,7 @@ export function ProgressLine({ schedule, timezone }: { schedule: Schedule; timez
               </View>
               <Link shown={index < STEPS.length - 1} reached={Boolean(times[index + 1])} />
             </View>
-            <Text
-              variant="tiny"
-              align="center"
-              color={time || step === next ? 'ink' : 'muted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="tiny" align="center" color={time ? 'ink' : 'muted'} numberOfLines={1} adjustsFontSizeToFit>
               {name}
             </Text>
             <Text variant="small" align="center" color="muted" maxFontSizeMultiplier={1.4}>

@@ -15,6 +15,8 @@ const VARIANTS = {
   plain: { ground: 'bg-transparent', ink: 'ink' },
 } as const satisfies Record<string, { ground: string; ink: ColorName }>;
 
+const DISABLED = { ground: 'bg-fill', ink: 'muted' } as const;
+
 interface ButtonProps extends Pick<PressableProps, 'aria-label' | 'testID' | 'focusable'> {
   label: string;
   onPress: () => void;
@@ -40,14 +42,14 @@ export function Button(props: ButtonProps): ReactNode {
     ...rest
   } = props;
   const palette = usePalette();
-  const { ground, ink } = VARIANTS[variant];
+  const { ground, ink } = disabled ? DISABLED : VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2 active:opacity-70 ${ground} ${compact ? 'min-h-12' : 'min-h-14'} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2 active:opacity-70 ${ground} ${compact ? 'min-h-12' : 'min-h-14'} ${className}`}
       {...rest}
     >
       {busy ? <ActivityIndicator aria-hidden color={palette[ink]} /> : icon && <Icon name={icon} color={ink} />}

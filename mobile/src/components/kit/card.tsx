@@ -50,7 +50,9 @@ interface ListCardProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
-  /** A pill, dot or chevron at the end of the first row. */
+  /** Beside the title, or under it when both do not fit. */
+  pill?: ReactNode;
+  /** A dot, switch or chevron at the end of the first row. */
   end?: ReactNode;
   /** The footer. */
   children?: ReactNode;
@@ -58,13 +60,28 @@ interface ListCardProps {
   testID?: string;
 }
 
-export function ListCard({ icon, tone, title, subtitle, end, children, onPress, testID }: ListCardProps): ReactNode {
+export function ListCard({
+  icon,
+  tone,
+  title,
+  subtitle,
+  pill,
+  end,
+  children,
+  onPress,
+  testID,
+}: ListCardProps): ReactNode {
   const content = (
     <>
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
-          <Text variant="strong">{title}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="strong" className="shrink">
+              {title}
+            </Text>
+            {pill}
+          </View>
           {subtitle !== undefined && (
             <Text variant="small" color="muted">
               {subtitle}

@@ -1,9 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { CONTENT_WIDTH, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useTabBarOffset } from '@/hooks/use-bottom-space';
+import { usePalette } from '@/providers/theme';
 
 import { Text } from './text';
 
@@ -35,32 +37,41 @@ function tabsOf({ state, descriptors, navigation }: BottomTabBarProps): Tab[] {
 /** The main tabs: a pill that floats over the content. */
 export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
   const bottom = useTabBarOffset();
+  const { page } = usePalette();
   return (
-    <View
-      role="tablist"
-      style={[FLOATING_SHADOW, { bottom, height: TAB_BAR_HEIGHT }]}
-      className="absolute w-[88%] max-w-[420px] flex-row self-center rounded-[32px] border border-line bg-card px-2"
-    >
-      {tabsOf(props).map(({ key, title, focused, icon, select }) => (
-        <Pressable
-          key={key}
-          role="tab"
-          aria-selected={focused}
-          aria-label={title}
-          onPress={select}
-          className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
-        >
-          <View
-            className={`h-8 w-14 items-center justify-center rounded-full ${focused ? 'bg-accent' : 'bg-transparent'}`}
+    <>
+      {/* Fades the content out under the bar, so that no stray line of text shows below it. */}
+      <LinearGradient
+        colors={[`${page}00`, page]}
+        locations={[0, 0.7]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View
+        role="tablist"
+        style={[FLOATING_SHADOW, { bottom, height: TAB_BAR_HEIGHT }]}
+        className="absolute w-[88%] max-w-[420px] flex-row self-center rounded-[32px] border border-line bg-raised px-2"
+      >
+        {tabsOf(props).map(({ key, title, focused, icon, select }) => (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-selected={focused}
+            aria-label={title}
+            onPress={select}
+            className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
           >
-            {icon}
-          </View>
-          <Text variant="tiny" color={focused ? 'ink' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-            {title}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+            <View
+              className={`h-8 w-14 items-center justify-center rounded-full ${focused ? 'bg-accent' : 'bg-transparent'}`}
+            >
+              {icon}
+            </View>
+            <Text variant="tiny" color={focused ? 'ink' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {title}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -94,3 +105,7 @@ export function StripTabBar(props: BottomTabBarProps): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'none' },
+});

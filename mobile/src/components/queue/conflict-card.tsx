@@ -51,8 +51,8 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactNode {
       )}
       {question?.type === 'askReplaceBay' && (
         <QuestionSheet
-          title={t('queue.replaceBayTitle', { theirs: question.theirs })}
-          message={t('queue.replaceBayHint', { mine: question.mine, plate })}
+          title={t('queue.replaceBayTitle')}
+          message={t('queue.replaceBayHint', { mine: question.mine, theirs: question.theirs, plate })}
           onClose={cancel}
         >
           <Button

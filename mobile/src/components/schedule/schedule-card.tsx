@@ -39,7 +39,7 @@ export function ScheduleCard(props: ScheduleCardProps): ReactNode {
       tone={tone}
       title={schedule.plate}
       subtitle={schedule.supplierName}
-      end={context === 'record' ? <StatusPill status={schedule.status} /> : <TimerChip schedule={schedule} />}
+      pill={context === 'record' ? <StatusPill status={schedule.status} /> : <TimerChip schedule={schedule} />}
       onPress={() => onOpen(schedule.id)}
     >
       <View className="gap-0.5 border-t border-line pt-2.5">

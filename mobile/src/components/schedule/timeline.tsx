@@ -31,7 +31,7 @@ export function Timeline({ lines, timezone }: { lines: readonly HistoryLine[]; t
               <Text variant="value">{line.what}</Text>
               {line.detail !== undefined && <Text variant="small">{line.detail}</Text>}
               <Text variant="small" color="muted">
-                {joinFacts(line.who, formatDayAndTime(line.at, timezone))}
+                {joinFacts(formatDayAndTime(line.at, timezone), line.who)}
               </Text>
               {note !== null && (
                 <Text variant="small" color={line.pending ? 'blue' : 'muted'}>

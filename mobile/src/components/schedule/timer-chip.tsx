@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Pill } from '@/components/kit/pill';
 import { useLocation } from '@/hooks/locations/use-location';
 import { useTick } from '@/hooks/sync/use-tick';
+import { formatSpan } from '@/lib/format';
 import { t } from '@/lib/text';
 
 export function TimerChip({ schedule }: { schedule: Schedule }): ReactNode {
@@ -15,13 +16,14 @@ export function TimerChip({ schedule }: { schedule: Schedule }): ReactNode {
     return <Pill testID="timer-chip" label={t(`status.${reading.status}`).toLowerCase()} />;
 
   const { reads, minutes, tone } = reading;
+  const span = formatSpan(minutes);
   return (
-    <View role="img" aria-label={t(`timer.spoken.${reads}`, { minutes })}>
+    <View role="img" aria-label={t(`timer.spoken.${reads}`, { span })}>
       <Pill
         testID="timer-chip"
         tone={tone}
         icon={tone === 'red' ? 'alert' : undefined}
-        label={t(`timer.${reads}`, { minutes })}
+        label={t(`timer.${reads}`, { span })}
       />
     </View>
   );

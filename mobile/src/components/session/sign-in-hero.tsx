@@ -33,11 +33,11 @@ function OpenDoor(): ReactNode {
     <>
       <Rect x={-48} y={20} width={96} height={150} rx={14} fill={accent} />
       <Path d="M-48 34h96M-48 44h96" stroke={night} strokeWidth={2} />
-      <Rect x={-29} y={60} width={58} height={66} rx={10} fill={night} />
-      <Rect x={-21} y={69} width={42} height={22} rx={4} fill={accent} />
-      <Path d="M-20 110h5M15 110h5M-7 104h14M-7 111h14" stroke={accent} strokeWidth={4} strokeLinecap="round" />
-      <Path d="M-19 124v10M19 124v10" stroke={night} strokeWidth={12} strokeLinecap="round" />
-      <Path d="M-36 74v12M36 74v12" stroke={night} strokeWidth={5} strokeLinecap="round" />
+      <Rect x={-33} y={54} width={66} height={60} rx={4} fill={night} />
+      <Rect x={-27} y={74} width={54} height={54} rx={10} fill={night} stroke={accent} strokeWidth={3} />
+      <Rect x={-19} y={82} width={38} height={16} rx={3} fill={accent} />
+      <Path d="M-18 115h3M15 115h3M-7 108h14M-7 115h14" stroke={accent} strokeWidth={3.5} strokeLinecap="round" />
+      <Path d="M-18 127v8M18 127v8" stroke={night} strokeWidth={11} strokeLinecap="round" />
     </>
   );
 }

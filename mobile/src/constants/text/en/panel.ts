@@ -7,7 +7,7 @@ export const panel = {
   carriedOver: 'Carried over',
   group: '{{name}} · {{total}}',
   empty: 'No deliveries scheduled today',
-  emptyHint: 'New deliveries appear here as soon as they are booked.',
+  emptyHint: 'New bookings appear here at once.',
   noBay: 'No dock',
   pending: 'Waiting to sync',
   conflicted: 'Change not applied',

@@ -6,7 +6,7 @@ export const steps = {
     received: 'Record receipt',
   },
   confirmTitle: 'Confirm this step',
-  confirmHint: 'Recorded under your name, with the time you confirm.',
+  confirmHint: 'Recorded with your name and the time.',
   confirm: 'Confirm',
   done: '{{step}} at {{time}}',
   notYet: '{{step}}: not yet',

@@ -29,12 +29,15 @@ export const role = {
 } as const;
 
 export const timer = {
-  untilSlot: 'in {{minutes}} min',
-  wait: '{{minutes}} min',
-  excess: '+{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  days: '{{days}} days',
+  untilSlot: 'in {{span}}',
+  wait: '{{span}}',
+  excess: '+{{span}}',
   spoken: {
-    untilSlot: 'Slot starts in {{minutes}} min',
-    wait: 'Wait of {{minutes}} min, within tolerance',
-    excess: '{{minutes}} min over the agreed wait',
+    untilSlot: 'Slot starts in {{span}}',
+    wait: 'Wait of {{span}}, within tolerance',
+    excess: '{{span}} over the agreed wait',
   },
 } as const;
