@@ -45,7 +45,6 @@ async function runWithPhone(page: Page, standIn: StandIn, run: (phone: Phone) =>
 
 export const test = base.extend<Fixtures, { standInUrl: string }>({
   standInUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const { url, stop } = await startStandIn(REPOSITORY);
       await provide(url);
