@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { OutboxItem } from '../../mobile/src/lib/outbox/outbox-item';
 import type { Conflict, QueueView } from '../../mobile/src/lib/sync/types';
 import type { Chronicle, Entry, Write } from './chronicle';
@@ -52,6 +54,19 @@ export class Ledger {
 
   setDealtWith({ refused, heldBack }: Conflict, isDealtWith: boolean): void {
     for (const { key } of [refused, ...heldBack]) this.change(key).isDealtWith = isDealtWith;
+  }
+
+  /** Trying again may drop a step only if it is on record, or its user has tapped it again. */
+  checkRetried({ id, refused, heldBack }: Conflict): void {
+    const { owner, scheduleId } = this.change(id);
+    const stillOpen = [...(this.open.get(owner) ?? [])].flatMap((key) => this.change(key).shown ?? []);
+    for (const { key, change } of [refused, ...heldBack]) {
+      if (change.action !== 'transition') continue;
+      const isKept =
+        this.chronicle.stories.get(scheduleId)?.times[change.step] !== undefined ||
+        stillOpen.some((item) => item.scheduleId === scheduleId && isDeepStrictEqual(item.change, change));
+      insist(isKept, 'nothing is lost', `trying again dropped ${key} of ${owner}`);
+    }
   }
 
   hasOpenChanges(owner: string): boolean {

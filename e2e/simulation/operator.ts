@@ -140,10 +140,10 @@ export class Operator {
     for (let question = 0; wantsRetry && question < 3; question++) {
       ledger.setDealtWith(conflict, true);
       const outcome = await recorder.tryAgain(conflict.id, answers);
-      if (outcome.type === 'done') return;
       // Until the user has answered what they are asked, the conflict must stay.
-      ledger.setDealtWith(conflict, false);
-      if (recorder !== this.recorderNow()) return;
+      ledger.setDealtWith(conflict, outcome.type === 'done');
+      if (recorder !== this.recorderNow() || this.phone.engine.workspace.session.hasEnded) return;
+      if (outcome.type === 'done') return ledger.checkRetried(conflict);
       if (outcome.type === 'needsBay') answers.bayId = this.pickBay(outcome.scheduleId);
       if (outcome.type === 'askReplaceBay') answers.replaceBay = random.chance(0.5);
       wantsRetry = outcome.type !== 'impossible';

@@ -69,7 +69,7 @@ class Run {
 
   async play(): Promise<void> {
     const { timeline, random, ledger } = this.shift;
-    await bookTrucks(this.backend, random, pickSlots(random, timeline.now, TRUCKS));
+    await bookTrucks(this.backend, new Random(random.uuid()), pickSlots(random, timeline.now, TRUCKS));
     await this.chronicle.read();
     for (const operator of this.operators) this.employ(operator);
     this.runOffice();

@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { runSeed } from './run';
 import { Backend } from './world/backend';
 
@@ -5,6 +7,9 @@ export interface Assignment {
   seed: number;
   trace: boolean;
 }
+
+// Each request under way listens for the end of its session.
+setMaxListeners(200);
 
 const opening = Backend.open();
 

@@ -108,10 +108,12 @@ export class Backend {
 
   /** Someone at a desk, whose requests take no time and never fail. */
   async deskOf(email: string): Promise<Client> {
-    const { accessToken } = await openSession(this.services, sampleId(email));
-    return new Client(async (method, path, body, headers) => {
+    const { tokens } = this.services;
+    const identity = await tokens.verify((await openSession(this.services, sampleId(email))).accessToken);
+    return new Client(async (method, path, body, extraHeaders) => {
+      const headers = { ...extraHeaders, authorization: `Bearer ${await tokens.issue(identity)}` };
       return { ...(await this.answer({ method, url: SERVER + path, headers, body })), headers: {} };
-    }, accessToken);
+    });
   }
 
   async admit(socket: ServerSocket, accessToken: string): Promise<void> {

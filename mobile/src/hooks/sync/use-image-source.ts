@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { loadServerPhoto } from '@/lib/photos/device-photos';
-import type { ImageSource } from '@/lib/photos/image-source';
+import type { ImageSource } from '@/lib/photos/loaded-image';
 import { useSessionStore } from '@/stores/session-store';
 
 import { useLoadedImage } from './use-loaded-image';

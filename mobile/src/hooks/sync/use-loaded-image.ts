@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ImageSource, LoadedImage } from '@/lib/photos/image-source';
+import type { ImageSource, LoadedImage } from '@/lib/photos/loaded-image';
 import { ignore } from '@/lib/sync/serial';
 
 /** Loads again whenever `load` changes, and keeps the image of the same `id` meanwhile. */

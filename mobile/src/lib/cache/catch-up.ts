@@ -30,6 +30,10 @@ const QUERY_KEY = ['sync', 'catch-up'];
 const locationsSchema = listOf(locationSchema);
 const baysSchema = listOf(baySchema);
 
+export function isCatchUpKey(key: readonly unknown[]): boolean {
+  return QUERY_KEY.every((part, index) => key[index] === part);
+}
+
 export interface CatchUpParts {
   session: Session;
   link: ServerLink;

@@ -1,7 +1,7 @@
 import { ERRORS, IDEMPOTENCY_HEADER } from '@dock-scheduling/domain';
 
 import type { HttpReply, Ports } from '../sync/ports';
-import { backoffMs, RetryLoop } from '../sync/retry-loop';
+import { RetryLoop } from '../sync/retry-loop';
 import type { ServerClock } from '../sync/server-clock';
 import { Signal } from '../sync/signal';
 import type { ApiCall } from '../sync/types';
@@ -29,8 +29,6 @@ export class ServerLink {
   offline = false;
   readonly changed = new Signal();
   private readonly watch: RetryLoop;
-  private backAt = -Infinity;
-  private relapses = 0;
 
   constructor(
     readonly server: string,
@@ -121,19 +119,10 @@ export class ServerLink {
     return new ApiError(code);
   }
 
-  /** Coming back sets off requests. Without a pause, one route that never answers would have them go round and round. */
-  private startWatching(): void {
-    const { time } = this.ports;
-    this.relapses = time.steady() - this.backAt < TIMEOUT_MS ? this.relapses + 1 : 0;
-    if (this.relapses === 0) this.watch.wake();
-    else time.after(backoffMs(this.relapses, LONGEST_PROBE_PAUSE_MS), () => this.watch.wake());
-  }
-
   private setOffline(offline: boolean): void {
     if (offline === this.offline) return;
     this.offline = offline;
-    if (offline) this.startWatching();
-    else this.backAt = this.ports.time.steady();
+    if (offline) this.watch.wake();
     this.changed.emit();
   }
 }

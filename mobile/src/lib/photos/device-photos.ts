@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PhotoFiles } from '../sync/ports';
-import type { ImageSource, LoadedImage } from './image-source';
+import type { ImageSource, LoadedImage } from './loaded-image';
 
 /** Looked up each time, because iOS moves the documents folder when the app is updated. */
 function folder(): Directory {

@@ -1,7 +1,7 @@
 import { del, get, set } from 'idb-keyval';
 
 import type { PhotoFiles } from '../sync/ports';
-import type { ImageSource, LoadedImage } from './image-source';
+import type { ImageSource, LoadedImage } from './loaded-image';
 
 function storeKey(key: string): string {
   return `queued-photos/${key}`;

@@ -31,7 +31,7 @@ const SIGN_IN_FAILURES = [
 ] as const;
 
 const storedServerSchema = z.object({ address: z.string() });
-const storedClockSchema = z.object({ offset: z.number() });
+const storedClockSchema = z.object({ offset: z.number(), heardAt: z.number() });
 
 /** The phone's side of the product without its screens: who is signed in, on which server, and their workspace. */
 export class SyncEngine {
@@ -57,12 +57,10 @@ export class SyncEngine {
     this.keeper = new SessionKeeper(ports);
     this.link = this.linkTo(defaultServer);
 
-    let offset = 0;
     const saveClock = new RetryLoop(ports.time, LONGEST_CLOCK_SAVE_PAUSE_MS, () =>
-      ports.storage.write(CLOCK_KEY, encodeRecord({ offset })),
+      ports.storage.write(CLOCK_KEY, encodeRecord(this.clock.memory)),
     );
-    this.clock.shifted.listen((shifted) => {
-      offset = shifted;
+    this.clock.changed.listen(() => {
       saveClock.wake();
       void Promise.resolve().then(() => this.tick());
     });
@@ -86,7 +84,7 @@ export class SyncEngine {
         readRecord(storage, CLOCK_KEY, storedClockSchema).catch(ignore),
       ]);
       if (server) this.link = this.linkTo(server.address);
-      this.clock.restore(clock?.offset ?? 0);
+      if (clock) this.clock.restore(clock);
       this.tick();
       const signedIn = await this.keeper.read(this.link.server).catch(ignore);
       if (signedIn) return this.enter(signedIn);

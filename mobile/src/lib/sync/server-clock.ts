@@ -7,12 +7,21 @@ const JUMP_MS = 1000;
 /** A reply that took longer says too little about the time to build on. */
 const SLOWEST_USEFUL_REPLY_MS = 30_000;
 
+const STORE_EVERY_MS = 60_000;
+
+export interface ClockMemory {
+  offset: number;
+  /** The time that the server last stated. */
+  heardAt: number;
+}
+
 /** The server's time as the phone knows it: the phone's clock plus the last known offset. */
 export class ServerClock {
-  /** The offset has moved by enough to store it and to redraw the timers. */
-  readonly shifted = new Signal<number>();
+  /** The memory has changed by enough to store it and to redraw the timers. */
+  readonly changed = new Signal();
   private offset = 0;
-  private announcedOffset = 0;
+  private heardAt = 0;
+  private announced = this.memory;
   private confirmed = false;
   private last: { wall: number; steady: number };
 
@@ -20,10 +29,16 @@ export class ServerClock {
     this.last = { wall: time.wall(), steady: time.steady() };
   }
 
-  restore(offset: number): void {
+  get memory(): ClockMemory {
+    return { offset: this.offset, heardAt: this.heardAt };
+  }
+
+  restore({ offset, heardAt }: ClockMemory): void {
     this.offset = offset;
-    this.announcedOffset = offset;
-    this.confirmed = false;
+    this.heardAt = heardAt;
+    this.announced = this.memory;
+    // A flat battery can reset the phone's clock by years, but it is never earlier than the last reply.
+    this.shift(Math.max(0, heardAt - this.now()));
   }
 
   now(): number {
@@ -49,6 +64,7 @@ export class ServerClock {
     const sent = this.last;
     return (serverTime) => {
       const estimate = this.now();
+      this.heardAt = serverTime;
       const elapsed = Math.max(this.last.wall - sent.wall, this.last.steady - sent.steady);
       // The true time lies within one round trip of the stated one. Moving no further than into that
       // window means that a slow reply never spoils a good offset.
@@ -59,8 +75,9 @@ export class ServerClock {
 
   private shift(byMs: number): void {
     this.offset += Math.round(byMs);
-    if (Math.abs(this.offset - this.announcedOffset) <= JUMP_MS) return;
-    this.announcedOffset = this.offset;
-    this.shifted.emit(this.offset);
+    const { offset, heardAt } = this.announced;
+    if (Math.abs(this.offset - offset) <= JUMP_MS && Math.abs(this.heardAt - heardAt) < STORE_EVERY_MS) return;
+    this.announced = this.memory;
+    this.changed.emit();
   }
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { CacheFiles, removeCaches } from '../cache/cache-files';
 import { Calendar } from '../cache/calendar';
-import { CatchUp } from '../cache/catch-up';
+import { CatchUp, isCatchUpKey } from '../cache/catch-up';
 import { LocationChoice } from '../cache/location-choice';
 import { ScheduleCache } from '../cache/schedule-cache';
 import { ApiError } from '../http/api-error';
@@ -23,12 +23,14 @@ import { Presenter } from './presenter';
 import { ignore } from './serial';
 import type { ServerClock } from './server-clock';
 import type { Signal } from './signal';
+import { throttle } from './throttle';
 import type { ApiCall, SyncNotice } from './types';
 import { publish, type Views } from './views';
 
 const POLL_MS = 15_000;
 /** Events can be lost without the socket dropping, so every so many polls everything is fetched regardless. */
 const POLLS_PER_FULL_REFRESH = 12;
+const REFETCH_SCREENS_MS = 2000;
 const OUT_OF_VIEW_RANK = 1000 * HOUR_MS;
 
 export function detailQueryKey(scheduleId: string): string[] {
@@ -57,6 +59,7 @@ export class Workspace {
   private readonly sender: Sender;
   private readonly live: LiveSocket;
   private readonly presenter: Presenter;
+  private readonly refetchScreens: () => void;
   private readonly onScreen: string[] = [];
   private stopListening: Cancel = ignore;
   private cancelPoll: Cancel = ignore;
@@ -98,6 +101,12 @@ export class Workspace {
       calendar,
       outbox,
       photos: this.photos,
+    });
+
+    // A route that never answers takes the link down and up again, which would ask for it round and round.
+    this.refetchScreens = throttle(ports.time, REFETCH_SCREENS_MS, () => {
+      if (!session.hasEnded)
+        void around.queries.invalidateQueries({ predicate: ({ queryKey }) => !isCatchUpKey(queryKey) });
     });
 
     const announcer = new Announcer(outbox, cache, now, announce);
@@ -205,10 +214,7 @@ export class Workspace {
 
   private refetch(): void {
     this.catchUp.refreshSoon();
-    void this.around.queries.invalidateQueries(
-      { predicate: ({ queryKey, state }) => queryKey[1] !== 'catch-up' && state.fetchStatus === 'idle' },
-      { cancelRefetch: false },
-    );
+    this.refetchScreens();
   }
 
   private reloadDetail(scheduleId: string): void {
@@ -227,6 +233,8 @@ export class Workspace {
   private markCurrent(): void {
     const { link, clock } = this.around;
     if (link.offline || this.catchUp.failed) return;
+    // Events carry no time, so after a jump of the phone's clock the server is asked for it.
+    if (!clock.isConfirmed()) return void link.check();
     const fetched = this.choice.inView.map(({ id }) => id).filter((id) => id in this.cache.directory.updatedAt);
     this.cache.markCurrent(fetched, clock.now());
   }
