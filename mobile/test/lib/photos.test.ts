@@ -88,6 +88,19 @@ test.each([
   expect([phone.stored('photos'), phone.documents.size]).toEqual([[], 0]);
 });
 
+test('a photo that another tab has uploaded is not reported as missing', async () => {
+  const schedule = await truck('arrived');
+  const tab = await handset();
+  tab.loseSignal();
+  await add(tab, schedule);
+  await handset(null, (otherTab) => Object.assign(otherTab, { disk: tab.disk, documents: tab.documents }));
+  await until(() => tab.documents.size === 0);
+
+  await tab.regainSignal();
+  expect(tab.queue.photos).toEqual([]);
+  expect(await typesOf(schedule)).toEqual(['photo_added']);
+});
+
 test('a slow upload does not delay a step', async () => {
   const schedule = await truck('confirmed');
   const phone = await handset();

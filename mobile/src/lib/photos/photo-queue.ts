@@ -125,9 +125,12 @@ export class PhotoQueue {
   }
 
   private async upload(entry: PhotoEntry): Promise<void> {
-    const { files, session, cache } = this.parts;
+    const { shelf, files, session, cache } = this.parts;
     const file = await files.formPart(entry.key, entry.mimeType);
-    if (!file) return this.refuse(entry, { code: 'file_missing', message: '' });
+    if (!file) {
+      const wasSentByOtherTab = !(await shelf.holds(entry.key));
+      return wasSentByOtherTab ? this.remove(entry.key) : this.refuse(entry, { code: 'file_missing', message: '' });
+    }
     const body = new FormData();
     body.append('caption', entry.caption);
     body.append('file', file);

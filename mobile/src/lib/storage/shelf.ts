@@ -63,6 +63,10 @@ export class Shelf<T extends Shelved> {
     }
   }
 
+  async holds(key: string): Promise<boolean> {
+    return (await this.options.storage.keys()).includes(this.options.prefix + key);
+  }
+
   rewrite(record: T): Promise<void> {
     return this.options.storage.write(this.options.prefix + record.key, encodeRecord(record));
   }
