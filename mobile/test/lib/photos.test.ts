@@ -98,7 +98,7 @@ test('a photo that another tab has uploaded is not reported as missing', async (
 
   await tab.regainSignal();
   expect(tab.queue.photos).toEqual([]);
-  expect(await typesOf(schedule)).toEqual(['photo_added']);
+  expect(await typesOf(schedule)).toEqual(['arrived', 'photo_added']);
 });
 
 test('a slow upload does not delay a step', async () => {
