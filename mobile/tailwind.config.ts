@@ -7,6 +7,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element in a browser carries some fifty variables, and each change of style pays for them.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

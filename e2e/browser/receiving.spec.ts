@@ -81,6 +81,19 @@ test('Acceptance check 7: Dock clash', async ({ phone, standIn }) => {
   await expect(phone.option('P1')).toContainText(parked.plate);
 });
 
+test('on a small phone, the bay sheet scrolls to its last space', async ({ phone, standIn }) => {
+  const truck = await standIn.book({ status: 'arrived' });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.signIn(OPERATOR);
+  await phone.open(truck);
+  await phone.tap('Start unloading');
+
+  await phone.option('Dock 1').hover();
+  await phone.page.mouse.wheel(0, 600);
+
+  await expect(phone.option('P2')).toBeInViewport({ ratio: 0.99 });
+});
+
 for (const gapMs of [50, 350]) {
   test(`taps ${gapMs} ms apart neither confirm a step unseen, nor repeat it, nor start the next`, async ({
     phone,

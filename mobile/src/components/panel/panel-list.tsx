@@ -14,6 +14,7 @@ import { usePanel } from '@/hooks/schedules/use-panel';
 import { useScheduleRow } from '@/hooks/schedules/use-schedule-row';
 import { useColleagueBacklog } from '@/hooks/session/use-colleague-backlog';
 import { useBottomSpace } from '@/hooks/use-bottom-space';
+import { useLastSeen } from '@/hooks/use-last-seen';
 import { useOpenSchedule } from '@/hooks/use-open-schedule';
 import { t } from '@/lib/text';
 
@@ -73,7 +74,8 @@ function NoRows({ state, onRetry }: { state: Panel['state']; onRetry: () => void
 }
 
 export function PanelList(): ReactNode {
-  const { state, groups, refreshing, refresh } = usePanel();
+  const { state, groups: latestGroups, refreshing, refresh } = usePanel();
+  const groups = useLastSeen(latestGroups);
   const colleagueBacklog = useColleagueBacklog();
   const bottomSpace = useBottomSpace();
   const [filter, setFilter] = useState<PanelGroup | null>(null);
