@@ -5,7 +5,8 @@ import { openPostgres } from './postgres';
 export type DatabaseTarget =
   { kind: 'postgres'; url: string } | { kind: 'embedded'; dataDir: string } | { kind: 'memory' };
 
-async function connect(target: DatabaseTarget): Promise<Database> {
+/** Opens the database as it is. */
+export async function connect(target: DatabaseTarget): Promise<Database> {
   if (target.kind === 'postgres') return openPostgres(target.url);
   // Loaded on demand, so a server on PostgreSQL does not hold it in memory.
   const { openEmbedded, openInMemory } = await import('./embedded');

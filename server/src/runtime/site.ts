@@ -1,8 +1,9 @@
+import { startWithCommands } from '../admin/host';
 import type { DatabaseTarget } from '../db/open';
 import { build } from '../db/query';
 import { readSetting } from '../db/settings';
 import { UsageError } from '../refusal';
-import { startServer, type ListenOptions, type RunningServer } from './server';
+import type { ListenOptions, RunningServer } from './server';
 
 /** The server for real use. */
 export async function startSite(
@@ -10,7 +11,7 @@ export async function startSite(
   options: ListenOptions,
 ): Promise<{ server: RunningServer; hasUsers: boolean }> {
   let hasUsers = false;
-  const server = await startServer({
+  const server = await startWithCommands({
     ...options,
     target,
     signingSecret: process.env.DOCK_SIGNING_SECRET,
