@@ -60,6 +60,7 @@ function findHeader(text: string): { line: number; offset: number; delimiter: st
 function cleanCell(cell: string): string {
   return cell
     .replace(/\u200B|\uFEFF/g, '')
+    .replace(/\p{Zs}/gu, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1');
 }
