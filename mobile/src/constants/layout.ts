@@ -7,6 +7,8 @@ export const COLUMN = {
   width: '100%',
   maxWidth: CONTENT_WIDTH,
   alignSelf: 'center',
+  // In a browser, a list wraps its header in a block, where alignSelf does nothing.
+  marginHorizontal: 'auto',
   paddingHorizontal: GUTTER,
 } as const;
 

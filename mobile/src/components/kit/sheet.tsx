@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN, GUTTER } from '@/constants/layout';
+import { COLUMN, CONTENT_WIDTH, GUTTER } from '@/constants/layout';
 import { useBackKey } from '@/hooks/use-back-key';
 import { t } from '@/lib/text';
 import { usePalette } from '@/providers/theme';
@@ -43,6 +43,7 @@ export function Sheet(props: SheetProps): ReactNode {
 function SheetSurface({ title, onClose, unsaved = false, children, testID }: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);
   const sheet = useRef<BottomSheet>(null);
   const [asking, setAsking] = useState(false);
   const position = useSharedValue(-1);
@@ -72,6 +73,7 @@ function SheetSurface({ title, onClose, unsaved = false, children, testID }: She
       <BottomSheet
         ref={sheet}
         accessible={false}
+        style={{ marginHorizontal: sideMargin }}
         accessibilityRole={null}
         accessibilityLabel={null}
         animatedIndex={position}

@@ -1,13 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_WIDTH, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useTabBarOffset } from '@/hooks/use-bottom-space';
 import { usePalette } from '@/providers/theme';
 
 import { Text } from './text';
+
+/** What the five tabs of Schedule Detail need at their full size. */
+const STRIP_WIDTH = 380;
 
 interface Tab {
   key: string;
@@ -77,6 +80,8 @@ export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
 
 /** Tabs inside a screen: underlined words, which scroll sideways when they do not fit. */
 export function StripTabBar(props: BottomTabBarProps): ReactNode {
+  // On the narrowest phones the last tab would lie wholly out of sight, with no hint that it is there.
+  const tight = useWindowDimensions().width < STRIP_WIDTH;
   return (
     <View className="items-center border-b border-line">
       <ScrollView
@@ -85,16 +90,16 @@ export function StripTabBar(props: BottomTabBarProps): ReactNode {
         style={{ width: '100%', maxWidth: CONTENT_WIDTH }}
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View role="tablist" className="grow flex-row px-3">
+        <View role="tablist" className={`grow flex-row ${tight ? 'px-2' : 'px-3'}`}>
           {tabsOf(props).map(({ key, title, focused, select }) => (
             <Pressable
               key={key}
               role="tab"
               aria-selected={focused}
               onPress={select}
-              className="min-h-12 grow items-center justify-center px-[7px] active:opacity-60"
+              className={`min-h-12 min-w-12 grow items-center justify-center active:opacity-60 ${tight ? 'px-1' : 'px-[7px]'}`}
             >
-              <Text variant="label" color={focused ? 'ink' : 'muted'}>
+              <Text variant={tight ? 'tiny' : 'label'} color={focused ? 'ink' : 'muted'}>
                 {title}
               </Text>
               {focused && <View className="absolute inset-x-1.5 bottom-0 h-[3px] rounded-t-full bg-ink" />}
