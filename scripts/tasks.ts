@@ -4,6 +4,7 @@ import { installChromiumIfMissing } from './chromium';
 import { ProgramFailed, runTool } from './programs';
 
 const SERVER_COMMANDS = ['demo', 'serve', 'stand-in'];
+const PARENT_CHECK_MS = 100;
 const PLAYWRIGHT = '@playwright/test/cli.js';
 
 async function buildProducts(names: string[]): Promise<void> {
@@ -53,7 +54,18 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   },
 };
 
+/** npm passes a signal on to its shell only, and some shells then die and leave this process running. */
+function stopWithParent(): void {
+  const parent = process.ppid;
+  const check = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(check);
+    process.kill(process.pid, 'SIGTERM');
+  }, PARENT_CHECK_MS).unref();
+}
+
 export async function runTask(name: string, args: string[]): Promise<void> {
+  if (process.env.npm_lifecycle_event) stopWithParent();
   try {
     await TASKS[name]!(args);
   } catch (error) {
