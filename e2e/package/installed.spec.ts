@@ -69,6 +69,11 @@ test('the package brings none of the app’s build tools', () => {
   expect(tools.filter((name) => existsSync(join(home, 'node_modules', name)))).toEqual([]);
 });
 
+test('the package holds the whole web build, whose fonts lie in folders that npm might leave out', () => {
+  const filesIn = (dir: string) => readdirSync(dir, { recursive: true }).sort();
+  expect(filesIn(join(home, 'node_modules/dock-scheduling/dist/web'))).toEqual(filesIn(packagePath('dist/web')));
+});
+
 test('the demo serves the API and the web app', async ({ page }) => {
   const demo = await serve('demo');
   const password = passwordIn(
