@@ -36,11 +36,15 @@ export interface Cluster {
   remove(): void;
 }
 
-/** Starts a throwaway PostgreSQL on loopback. `settings` are lines such as `shared_buffers=1GB`. */
-export async function startCluster(settings: string[] = []): Promise<Cluster> {
+/**
+ * Starts a throwaway PostgreSQL on loopback, or the one that `keptDir` holds from an earlier call.
+ * `settings` are lines such as `shared_buffers=1GB`.
+ */
+export async function startCluster(settings: string[] = [], keptDir?: string): Promise<Cluster> {
   const bin = findPostgresBin();
   if (!bin) throw new Error('PostgreSQL is not installed. Install it, or name its programs in POSTGRES_BIN.');
-  const dir = mkdtempSync(join(tmpdir(), 'dock-postgres-'));
+  const dir = keptDir ?? mkdtempSync(join(tmpdir(), 'dock-postgres-'));
+  const isNew = !existsSync(join(dir, 'data'));
   // PostgreSQL refuses to run as root.
   const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
   const account = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
@@ -66,11 +70,11 @@ export async function startCluster(settings: string[] = []): Promise<Cluster> {
       'start',
     );
   const stop = (mode = 'fast') => run('pg_ctl', '-w', '-m', mode, 'stop');
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (isNew) run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   start();
 
   const adminUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  await runSql(adminUrl, 'create role dock login', 'create role dock_app nologin', 'grant dock_app to dock');
+  if (isNew) await runSql(adminUrl, 'create role dock login', 'create role dock_app nologin', 'grant dock_app to dock');
   return {
     adminUrl,
     start,
