@@ -39,7 +39,7 @@ test('a truck goes from gate to receipt, partly offline', async () => {
   ]);
   await press('Back');
   await press('History', 'tab');
-  expect(await screen.findByText('Dock 3 assigned')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Dock 3 assigned')).toBeOnTheScreen());
 });
 
 test("the system's Back closes the confirmation, records nothing and stays on the delivery", async () => {
@@ -67,7 +67,7 @@ test('a note is added', async () => {
   await type('New note', 'Seal 4471 is intact');
   await press('Add note');
 
-  expect(await screen.findByTestId('note')).toHaveTextContent(/Seal 4471 is intact/);
+  await waitFor(() => expect(screen.getByTestId('note')).toHaveTextContent(/Seal 4471 is intact/));
   await waitFor(async () => expect((await standIn.detail(truck)).notes).toHaveLength(1));
 });
 

@@ -20,7 +20,7 @@ export function NotesTab({ route }: RecordScreenProps): ReactNode {
   const timezone = useTimezone(row?.schedule.locationId);
 
   const saved = (detail?.notes ?? []).map((note) => ({
-    key: note.id,
+    key: note.changeKey ?? note.id,
     author: note.authorName,
     body: note.body,
     at: note.createdAt,
