@@ -1,6 +1,7 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 import { joinFacts } from '@/lib/format';
+import { photoRefusalText } from '@/lib/photo-refusal-text';
 import { t } from '@/lib/text';
 import { showToast, useToasts } from '@/stores/toasts';
 
@@ -16,7 +17,7 @@ export function useNoticeToasts(): void {
       case 'bayCleared':
         return showToast('info', t('bays.cleared', { bay: notice.bayCode }), notice.plate);
       case 'photoRefused':
-        return showToast('error', t('queue.photoRefused'), notice.message);
+        return showToast('error', t('queue.photoRefused'), photoRefusalText(notice));
       case 'backlogSynced':
         // A refusal from the same batch matters more.
         if (useToasts.getState().current?.kind === 'error') return;

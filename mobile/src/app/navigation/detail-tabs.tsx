@@ -7,7 +7,9 @@ import { t } from '@/lib/text';
 
 import { DeliveryTab } from '../detail/delivery-tab';
 import { HistoryTab } from '../detail/history-tab';
+import { InvoicesTab } from '../detail/invoices-tab';
 import { NotesTab } from '../detail/notes-tab';
+import { lazyScreens } from './lazy-screens';
 import { tabScene } from './tab-scene';
 
 const Tabs = createBottomTabNavigator<DetailTabRoutes>();
@@ -26,6 +28,8 @@ export function DetailTabs({ id }: { id: string }): ReactNode {
       })}
     >
       <Tabs.Screen name="Delivery" component={DeliveryTab} initialParams={{ id }} />
+      <Tabs.Screen name="Invoices" component={InvoicesTab} initialParams={{ id }} />
+      <Tabs.Screen name="Attachments" getComponent={lazyScreens.Attachments} initialParams={{ id }} />
       <Tabs.Screen name="Notes" component={NotesTab} initialParams={{ id }} />
       <Tabs.Screen name="History" component={HistoryTab} initialParams={{ id }} />
     </Tabs.Navigator>

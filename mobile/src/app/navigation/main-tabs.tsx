@@ -10,6 +10,7 @@ import { t } from '@/lib/text';
 
 import { PanelScreen } from '../screens/panel-screen';
 import { SettingsScreen } from '../screens/settings-screen';
+import { lazyScreens } from './lazy-screens';
 import { tabScene } from './tab-scene';
 
 const Tabs = createBottomTabNavigator<MainTabRoutes>();
@@ -27,6 +28,8 @@ export function MainTabs(): ReactNode {
         screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
       >
         <Tabs.Screen name="Panel" component={PanelScreen} options={withIcon('panel')} />
+        <Tabs.Screen name="Search" getComponent={lazyScreens.Search} options={withIcon('search')} />
+        <Tabs.Screen name="Indicators" getComponent={lazyScreens.Indicators} options={withIcon('indicators')} />
         <Tabs.Screen name="Settings" component={SettingsScreen} options={withIcon('settings')} />
       </Tabs.Navigator>
     </UnderTabBar>

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { AdminSections } from '@/components/admin/admin-sections';
 import { TitleHeader } from '@/components/kit/headers';
 import { Screen, ScrollBody } from '@/components/kit/screen';
+import { AlertsSection } from '@/components/settings/alerts-section';
 import { AppearanceSection } from '@/components/settings/appearance-section';
 import { PhoneSection } from '@/components/settings/phone-section';
 import { ProfileCard } from '@/components/settings/profile-card';
@@ -13,7 +15,9 @@ export function SettingsScreen(): ReactNode {
       <TitleHeader title={t('tabs.Settings')} />
       <ScrollBody>
         <ProfileCard />
+        <AdminSections />
         <AppearanceSection />
+        <AlertsSection />
         <PhoneSection />
       </ScrollBody>
     </Screen>

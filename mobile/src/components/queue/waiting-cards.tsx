@@ -8,6 +8,7 @@ import { useScheduleRow } from '@/hooks/schedules/use-schedule-row';
 import { useTimezone } from '@/hooks/use-timezone';
 import { formatDayAndTime, joinFacts } from '@/lib/format';
 import { lineOfChange } from '@/lib/history-lines';
+import { photoRefusalText } from '@/lib/photo-refusal-text';
 import type { PendingChange, QueuedPhoto } from '@/lib/sync/types';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
@@ -41,7 +42,7 @@ export function WaitingPhotoCard({
     >
       {refusal && (
         <>
-          <Banner tone="red" message={refusal.message} />
+          <Banner tone="red" message={photoRefusalText(refusal)} />
           <Button
             compact
             variant="secondary"

@@ -36,6 +36,9 @@ jest.mock('@/lib/http/axios-transport', () => {
   };
 });
 
+jest.mock('expo-notifications', () => require('./device').notificationsModule);
+jest.mock('expo-camera', () => require('./device').cameraModule);
+
 // Nothing is laid out here, and Legend List takes no taps until each of its rows has a size.
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measure.mockImplementation(
   (report: (...frame: number[]) => void) => report(0, 0, 390, 100, 0, 0),

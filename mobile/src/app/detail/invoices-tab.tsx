@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { DetailFallback } from '@/components/detail/detail-fallback';
+import { ScrollBody } from '@/components/kit/screen';
+import { EmptyState } from '@/components/kit/states';
+import { InvoiceRow } from '@/components/records/invoice-row';
+import type { RecordScreenProps } from '@/constants/routes';
+import { useScheduleDetail } from '@/hooks/schedules/use-schedule-detail';
+import { t } from '@/lib/text';
+
+export function InvoicesTab({ route }: RecordScreenProps): ReactNode {
+  const { detail, state, refresh } = useScheduleDetail(route.params.id);
+  return (
+    <ScrollBody>
+      {!detail && <DetailFallback state={state} refresh={refresh} />}
+      {detail?.invoices.map((invoice) => (
+        <InvoiceRow key={invoice.id} invoice={invoice} />
+      ))}
+      {detail?.invoices.length === 0 && (
+        <EmptyState icon="invoice" title={t('invoices.empty')} hint={t('invoices.emptyHint')} />
+      )}
+    </ScrollBody>
+  );
+}
