@@ -37,9 +37,18 @@ export function oneOf<const T extends readonly [string, ...string[]]>(values: T)
 
 export const idField = z.guid(expecting('a UUID')).toLowerCase();
 
+const AN_INSTANT = expecting('an ISO 8601 time with a zone, such as 2027-01-06T10:00:00Z');
+
+/** ISO 8601 lets a time stop at the minute, and zod does not. */
+function withSeconds(text: string): string {
+  return text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00');
+}
+
 /** Takes any ISO 8601 time with a zone, and gives it in UTC with milliseconds. */
-export const instantField = z.iso
-  .datetime({ offset: true, abort: true, ...expecting('an ISO 8601 time with a zone, such as 2027-01-06T10:00:00Z') })
+export const instantField = z
+  .string(AN_INSTANT)
+  .overwrite(withSeconds)
+  .check(z.iso.datetime({ offset: true, abort: true, ...AN_INSTANT }))
   .refine(inSupportedYears, OUT_OF_YEARS)
   .overwrite((text) => new Date(text).toISOString());
 

@@ -75,10 +75,30 @@ export class Database {
     }
   }
 
-  async #attempt<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
-    const client = await this.pool.connect().catch((error: unknown) => {
+  /**
+   * Runs a statement as the owner, outside any transaction. Use it in place of `pool.query`, which discards the
+   * connection after an error: the embedded database would never get another.
+   */
+  async runAlone<Row extends pg.QueryResultRow>(
+    statement: string | pg.QueryConfig,
+    values?: unknown[],
+  ): Promise<Row[]> {
+    const client = await this.#connect();
+    try {
+      return (await client.query<Row>(statement, values)).rows;
+    } finally {
+      client.release();
+    }
+  }
+
+  #connect(): Promise<pg.PoolClient> {
+    return this.pool.connect().catch((error: unknown) => {
       throw new DatabaseUnavailable(error);
     });
+  }
+
+  async #attempt<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const client = await this.#connect();
     const tx = new Transaction(client);
     let usable = true;
     try {

@@ -13,6 +13,8 @@ export function openPostgres(url: string): Database {
     ...connectionConfig(url),
     max: POOL_SIZE,
     pipeline: true,
+    // An instance that vanishes in the middle of a write must not keep that schedule locked.
+    idle_in_transaction_session_timeout: 30_000,
     // Connections keep their prepared statements, so they stay open.
     idleTimeoutMillis: 0,
   });

@@ -76,7 +76,7 @@ export async function storeImport(context: Context, request: ImportRequest): Pro
   if (added > 0 && !request.dryRun) {
     bus.publish([resync(request.location.id)]);
     // A small import leaves the statistics good enough, and routine maintenance sees to them.
-    if (added >= CHUNK_SIZE) for (const table of FILLED_TABLES) await database.pool.query(`analyze ${table}`);
+    if (added >= CHUNK_SIZE) for (const table of FILLED_TABLES) await database.runAlone(`analyze ${table}`);
   }
   return { added, skipped: request.deliveries.length - added };
 }

@@ -109,7 +109,7 @@ export class SharedBus extends LiveBus {
       await sleep(GATHER_MS);
       const payloads = pack(this.#id, this.#unsent.splice(0));
       try {
-        await this.database.pool.query(notify(payloads));
+        await this.database.runAlone(notify(payloads));
       } catch {
         if (this.#closed) break;
         await sleep(RETRY_MS);

@@ -82,7 +82,7 @@ export async function openTestSite({ now }: { now?: () => number } = {}) {
       scheduleIn(coordinator, status, booking(services.now(), overrides), bay),
     sweep: () => sweepNoShows(services),
     /** Runs SQL as the database's owner. */
-    sql: async (text: string, values: unknown[] = []) => (await database.pool.query(text, values)).rows,
+    sql: (text: string, values: unknown[] = []) => database.runAlone(text, values),
     async reset() {
       clock.time = sessionClock.time = START;
       await resetStandInData(database);

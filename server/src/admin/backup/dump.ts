@@ -28,7 +28,7 @@ export async function dumpDatabase({ database, now, emit }: Context): Promise<Co
   });
 
   const read = async (text: string, values: string[] = []): Promise<string[]> =>
-    (await database.pool.query<{ row: string }>(text, values)).rows.map(({ row }) => row);
+    (await database.runAlone<{ row: string }>(text, values)).map(({ row }) => row);
 
   async function nextRows(table: string, cursor: string): Promise<string[]> {
     if (table !== PHOTO_TABLE) return read(`fetch ${BATCH_ROWS} from ${cursor}`);
@@ -53,6 +53,6 @@ export async function dumpDatabase({ database, now, emit }: Context): Promise<Co
     await write({ totalRows });
     return contents;
   } finally {
-    await database.pool.query(cursors.map(({ cursor }) => `close ${cursor};`).join(''));
+    await database.runAlone(cursors.map(({ cursor }) => `close ${cursor};`).join(''));
   }
 }
