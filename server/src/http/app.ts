@@ -9,12 +9,13 @@ import { liveRoute } from '../live/route';
 import { Refusal } from '../refusal';
 import type { ApiServices } from '../services';
 import { answerForFailure } from './failures';
+import { markOpen, serveOpenApi } from './openapi';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './route-table';
 import { sendAnswer, type Api, type Routes } from './routes';
 import { webApp } from './web-app';
 
 /** Room for a full replay batch of the longest notes. */
-export const BODY_LIMIT_BYTES = 1024 * 1024;
+export const BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 /** Room for a 10 MB photo on a weak signal. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
@@ -44,6 +45,11 @@ export async function buildApp(services: ApiServices, options: AppOptions = {}):
       void sendAnswer(reply.headers(stamp()), answerForFailure(error, request.log)),
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Many clients label every POST as JSON, also one without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const parsed = schema.safeParse(input ?? {});
     if (parsed.success) return { value: parsed.data };
@@ -79,9 +85,13 @@ export async function buildApp(services: ApiServices, options: AppOptions = {}):
     globalDecompression: false,
   });
   await liveRoute(app, services);
+  await serveOpenApi(app);
   options.extend?.(app, services);
 
-  for (const routes of OPEN_ROUTES) routes(app, services);
+  await app.register(async (open: Api) => {
+    open.addHook('onRoute', markOpen);
+    for (const routes of OPEN_ROUTES) routes(open, services);
+  });
   await app.register(async (signedIn: Api) => {
     signedIn.decorateRequest('identity');
     signedIn.addHook('onRequest', async (request) => {
