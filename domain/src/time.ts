@@ -41,7 +41,18 @@ function startOfDay(day: Day, timezone: string): Instant {
   return toInstant(first ?? midnight + HOUR_MS);
 }
 
+/** Timezone sums are slow, and every Panel asks for the same few days. */
+const knownSpans = new Map<string, Span>();
+const REMEMBERED_SPANS = 1000;
+
 /** The instants that the calendar days `from` to `to`, both included, cover in a timezone. */
 export function spanOfDays(from: Day, to: Day, timezone: string): Span {
-  return { start: startOfDay(from, timezone), end: startOfDay(shiftDay(to, 1), timezone) };
+  const key = `${from} ${to} ${timezone}`;
+  let span = knownSpans.get(key);
+  if (!span) {
+    if (knownSpans.size >= REMEMBERED_SPANS) knownSpans.clear();
+    span = Object.freeze({ start: startOfDay(from, timezone), end: startOfDay(shiftDay(to, 1), timezone) });
+    knownSpans.set(key, span);
+  }
+  return span;
 }
