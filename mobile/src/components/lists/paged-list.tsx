@@ -27,12 +27,12 @@ interface PagedListProps<T> {
 /** Loads the next page as the end comes into view. */
 export function PagedList<T extends { id: string }>(props: PagedListProps<T>): ReactNode {
   const { query, renderRow, header, empty, testID } = props;
-  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
+  const data = useLastSeen(query.data);
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
   const paddingBottom = useBottomSpace();
   const [pulled, setPulled] = useState(false);
   // A record that moved between two requests can stand on two pages.
-  const loaded = [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
-  const items = useLastSeen(loaded);
+  const items = [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
 
   async function refresh(): Promise<void> {
     setPulled(true);

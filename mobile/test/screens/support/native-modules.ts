@@ -46,14 +46,6 @@ require('@react-native/jest-preset/jest/MockNativeMethods').default.measure.mock
 
 Object.assign(globalThis, { WebSocket: require('ws') });
 
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
-  dismissAllNotificationsAsync: jest.fn(async () => {}),
-  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
-
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

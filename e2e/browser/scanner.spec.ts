@@ -1,0 +1,64 @@
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { OPERATOR } from '../support/stand-in';
+import { chromiumWith, filmBarcode } from './support/camera';
+import { expect, test as base } from './support/fixtures';
+
+const test = base.extend<object, { film: string }>({
+  film: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const folder = mkdtempSync(join(tmpdir(), 'dock-camera-'));
+      await provide(join(folder, 'ticket.y4m'));
+      await rm(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: [
+    ({ film }, provide) =>
+      provide(chromiumWith('--use-fake-ui-for-media-stream', `--use-file-for-fake-video-capture=${film}`)),
+    { scope: 'worker' },
+  ],
+});
+
+for (const format of ['Code128', 'QRCode'] as const) {
+  test(`Acceptance check 5: Scan (${format})`, async ({ phone, standIn, film }) => {
+    await filmBarcode(film, 'ABC123', format);
+    await standIn.book();
+    const truck = await standIn.book({ ticketCode: 'ABC123' });
+    await phone.signIn(OPERATOR);
+
+    await phone.tap('Scan ticket');
+    await expect(phone.page.getByRole('heading', { name: truck.plate })).toBeVisible();
+
+    // The ticket is still in front of the camera.
+    await phone.tap('Back');
+    await expect(phone.field('Ticket code')).toBeVisible();
+    await expect(phone.page.getByRole('heading', { name: truck.plate })).toBeVisible();
+  });
+}
+
+test("a hardware scanner's prefix is dropped, its ticket opens once, and its extra Enter confirms nothing", async ({
+  phone,
+  standIn,
+  film,
+}) => {
+  await filmBarcode(film, 'UNKNOWN', 'QRCode');
+  const truck = await standIn.book({ ticketCode: 'ABC123' });
+  await phone.signIn(OPERATOR);
+  await phone.tap('Scan ticket');
+  await expect(phone.text('Ticket not found at this location')).toBeVisible();
+  await phone.goOffline();
+  await expect(phone.text(/searching only the deliveries saved on this phone/)).toBeVisible();
+
+  await phone.page.keyboard.type(']C1ABC123\n\n');
+
+  await expect(phone.status).toHaveText('Confirmed');
+  await expect(phone.sheet).toBeHidden();
+  await phone.tap('Back');
+  await expect(phone.field('Ticket code')).toHaveValue('');
+  expect((await standIn.detail(truck)).status).toBe('confirmed');
+});
