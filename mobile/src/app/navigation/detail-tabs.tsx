@@ -10,7 +10,7 @@ import { HistoryTab } from '../detail/history-tab';
 import { InvoicesTab } from '../detail/invoices-tab';
 import { NotesTab } from '../detail/notes-tab';
 import { lazyScreens } from './lazy-screens';
-import { tabScene } from './tab-scene';
+import { scene } from './scene';
 
 const Tabs = createBottomTabNavigator<DetailTabRoutes>();
 
@@ -20,7 +20,7 @@ export function DetailTabs({ id }: { id: string }): ReactNode {
       // Back leaves the schedule, whichever tab is open.
       backBehavior="none"
       tabBar={(props) => <StripTabBar {...props} />}
-      screenLayout={tabScene}
+      screenLayout={scene}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarPosition: 'top',

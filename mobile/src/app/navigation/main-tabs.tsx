@@ -11,7 +11,7 @@ import { t } from '@/lib/text';
 import { PanelScreen } from '../screens/panel-screen';
 import { SettingsScreen } from '../screens/settings-screen';
 import { lazyScreens } from './lazy-screens';
-import { tabScene } from './tab-scene';
+import { scene } from './scene';
 
 const Tabs = createBottomTabNavigator<MainTabRoutes>();
 
@@ -24,7 +24,7 @@ export function MainTabs(): ReactNode {
     <UnderTabBar value>
       <Tabs.Navigator
         tabBar={(props) => <FloatingTabBar {...props} />}
-        screenLayout={tabScene}
+        screenLayout={scene}
         screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
       >
         <Tabs.Screen name="Panel" component={PanelScreen} options={withIcon('panel')} />

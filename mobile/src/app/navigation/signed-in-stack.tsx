@@ -1,5 +1,6 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type { StackRoutes } from '@/constants/routes';
 import { useDeviceToken } from '@/hooks/notifications/use-device-token';
@@ -14,8 +15,16 @@ import { QueueScreen } from '../screens/queue-screen';
 import { ScheduleScreen } from '../screens/schedule-screen';
 import { lazyScreens } from './lazy-screens';
 import { MainTabs } from './main-tabs';
+import { scene } from './scene';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // On the web a card takes the screen behind it out of the layout. A list there would measure its rows as zero,
+  // and mount more and more of them until React gives up.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 
 function recordId({ params }: { params: { id: string } }): string {
   return params.id;
@@ -26,7 +35,7 @@ export function SignedInStack(): ReactNode {
   useDeviceToken();
   useIncomingNotifications();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={scene}>
       <Stack.Screen name="Main" component={MainTabs} />
       <Stack.Screen name="Schedule" component={ScheduleScreen} getId={recordId} />
       <Stack.Screen name="Queue" component={QueueScreen} />

@@ -22,7 +22,7 @@ export function PhotoScreen({ route }: { route: { params: StackRoutes['Photo'] }
 
   return (
     <Screen testID="photo">
-      <BackHeader title={t('photos.untitled')} subtitle={byline} />
+      <BackHeader title={t('photos.untitled')} />
       <ScrollBody>
         {failed ? (
           <Failure onRetry={retry} />
@@ -32,7 +32,8 @@ export function PhotoScreen({ route }: { route: { params: StackRoutes['Photo'] }
             {source && (
               <Image
                 source={source}
-                alt={caption || t('photos.untitled')}
+                accessible
+                accessibilityLabel={caption || t('photos.untitled')}
                 contentFit="contain"
                 onLoad={() => setLoaded(true)}
                 onError={reportFailure}
@@ -41,7 +42,16 @@ export function PhotoScreen({ route }: { route: { params: StackRoutes['Photo'] }
             )}
           </View>
         )}
-        {caption !== '' && <Text selectable>{caption}</Text>}
+        <View>
+          {caption !== '' && (
+            <Text variant="value" selectable>
+              {caption}
+            </Text>
+          )}
+          <Text variant="small" color="muted">
+            {byline}
+          </Text>
+        </View>
       </ScrollBody>
     </Screen>
   );

@@ -88,7 +88,7 @@ export function RescheduleSheet({ seen, onClose }: SeenProps): ReactNode {
       <SlotEdge edge="start" value={start.field.value} error={start.fieldState.error?.message} onChange={moveStart} />
       <SlotEdge edge="end" value={end.field.value} error={end.fieldState.error?.message} onChange={moveEnd} />
       <Text variant="small" color="muted">
-        {t('decisions.zone', { location: location?.name ?? '', timezone: timezone.replaceAll('_', ' ') })}
+        {t('decisions.zone', { location: location?.name ?? timezone })}
       </Text>
     </DecisionSheet>
   );

@@ -22,6 +22,7 @@ export function MinuteBars({ bars, testID }: { bars: readonly MinuteBar[]; testI
   const [width, setWidth] = useState(0);
   const column = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, column * 0.72);
+  const gap = column - barWidth;
   const data = bars.map(({ minutes }) => ({
     value: minutes,
     topLabelComponent: () => (
@@ -40,30 +41,33 @@ export function MinuteBars({ bars, testID }: { bars: readonly MinuteBar[]; testI
       className="overflow-hidden"
     >
       {width > 0 && (
-        <BarChart
-          data={data}
-          width={width}
-          height={HEIGHT}
-          maxValue={Math.max(1, ...bars.map(({ minutes }) => minutes)) * HEADROOM}
-          barWidth={barWidth}
-          spacing={column - barWidth}
-          initialSpacing={(column - barWidth) / 2}
-          endSpacing={0}
-          minHeight={3}
-          frontColor={palette.accent}
-          barBorderTopLeftRadius={8}
-          barBorderTopRightRadius={8}
-          hideRules
-          hideYAxisText
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisColor={palette.edge}
-          xAxisLabelsHeight={0}
-          disablePress
-          disableScroll
-        />
+        // The chart's own initial spacing is applied twice in a browser.
+        <View style={{ marginStart: gap / 2 }}>
+          <BarChart
+            data={data}
+            width={width - gap / 2}
+            height={HEIGHT}
+            maxValue={Math.max(1, ...bars.map(({ minutes }) => minutes)) * HEADROOM}
+            barWidth={barWidth}
+            spacing={gap}
+            initialSpacing={0}
+            endSpacing={0}
+            minHeight={3}
+            frontColor={palette.accent}
+            barBorderTopLeftRadius={8}
+            barBorderTopRightRadius={8}
+            hideRules
+            hideYAxisText
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            xAxisLabelsHeight={0}
+            disablePress
+            disableScroll
+          />
+        </View>
       )}
-      <View className="flex-row">
+      <View className="flex-row border-t border-edge pt-1.5">
         {bars.map(({ label }) => (
           <Text key={label} variant="tiny" color="muted" align="center" allowFontScaling={false} className="flex-1">
             {label}

@@ -38,7 +38,7 @@ export function FactRow({ label, value }: { label: string; value: string }): Rea
       <Text variant="small" color="muted" className="max-w-[50%]">
         {label}
       </Text>
-      <Text variant="value" align="end" selectable className="flex-1">
+      <Text variant="value" align="end" selectable className="min-w-0 flex-1">
         {value}
       </Text>
     </View>

@@ -42,7 +42,13 @@ export function CaptionSheet({ scheduleId, photo, onSaved, onClose }: CaptionShe
   return (
     <Sheet title={t('photos.newTitle')} unsaved={formState.isDirty} onClose={onClose}>
       <View className="h-44 overflow-hidden rounded-2xl bg-fill">
-        <Image source={{ uri: photo.uri }} alt={t('photos.newTitle')} contentFit="contain" style={{ flex: 1 }} />
+        <Image
+          source={{ uri: photo.uri }}
+          accessible
+          accessibilityLabel={t('photos.newTitle')}
+          contentFit="contain"
+          style={{ flex: 1 }}
+        />
       </View>
       <Field
         control={control}

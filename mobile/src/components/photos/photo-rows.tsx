@@ -33,7 +33,13 @@ function PhotoLine({ source, onError, caption, children }: PhotoLineProps): Reac
       <View aria-hidden className="h-20 w-20 items-center justify-center overflow-hidden rounded-xl bg-fill">
         <Icon name="photo" color="muted" />
         {source && (
-          <Image source={source} alt={t('photos.untitled')} onError={onError} style={StyleSheet.absoluteFill} />
+          <Image
+            source={source}
+            accessible
+            accessibilityLabel={t('photos.untitled')}
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
       <View className="flex-1 items-start gap-1">
@@ -50,18 +56,18 @@ export function AttachmentRow({ attachment, timezone }: { attachment: Attachment
   const { url, thumbnailUrl, caption, createdByName, createdAt } = attachment;
   const navigation = useNavigation();
   const { source, reportFailure } = useServerPhoto(thumbnailUrl);
-  const byline = joinFacts(createdByName, formatDayAndTime(createdAt, timezone));
+  const when = formatDayAndTime(createdAt, timezone);
   return (
     <Pressable
       role="button"
       testID="attachment"
-      onPress={() => navigation.navigate('Photo', { path: url, caption, byline })}
+      onPress={() => navigation.navigate('Photo', { path: url, caption, byline: joinFacts(createdByName, when) })}
       style={CARD_SHADOW}
       className="rounded-2xl bg-card p-3 active:opacity-70"
     >
       <PhotoLine source={source} onError={reportFailure} caption={caption}>
         <Text variant="small" color="muted">
-          {byline}
+          {`${createdByName}\n${when}`}
         </Text>
       </PhotoLine>
     </Pressable>

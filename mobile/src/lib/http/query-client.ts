@@ -14,7 +14,8 @@ export function createQueryClient(): QueryClient {
         retry: (failures, error) =>
           failures < SERVER_FAILURE_RETRIES && error instanceof ApiError && (error.status ?? 0) >= 500,
       },
-      mutations: { networkMode: 'always' },
+      // A finished write is not read again, so it leaves no timer behind.
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -9,7 +9,7 @@ export const decisions = {
   startTime: 'Start time',
   endDate: 'End date',
   endTime: 'End time',
-  zone: 'Times are local to {{location}} ({{timezone}}).',
+  zone: 'Times are local to {{location}}.',
   reschedule: 'Save new slot',
   incomplete: 'Pick a date and a time',
   skippedTime: 'The clocks skip this time on that day',
