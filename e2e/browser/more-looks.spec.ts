@@ -91,6 +91,7 @@ for (const look of LOOKS) {
       await phone.text('Wait tolerance').click();
       await check('tolerance');
       await phone.tap('Close');
+      await expect(phone.sheet).toBeHidden();
       await phone.text('Rescheduled').scrollIntoViewIfNeeded();
       await check('alerts');
       await phone.text('Docks and spaces').click();

@@ -10,7 +10,6 @@ import { expect, test as base } from './support/fixtures';
 
 const test = base.extend<object, { film: string }>({
   film: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const folder = mkdtempSync(join(tmpdir(), 'dock-camera-'));
       await provide(join(folder, 'ticket.y4m'));
@@ -78,7 +77,7 @@ for (const look of LOOKS) {
       await phone.page.keyboard.type('ABC123\n');
       await phone.openTab('Attachments');
       await phone.tap('Camera');
-      await expect(phone.button('Take photo')).toBeEnabled();
+      await expect(phone.page.locator('video')).toHaveJSProperty('readyState', 4);
       await audit(phone, `camera.${look.name}`);
     });
   });

@@ -51,6 +51,21 @@ test('a code that the camera reports five times opens one screen, and scanning w
   await screen.findByRole('heading', { name: second.plate });
 });
 
+test('a typed code is not held up by a slow look-up for the camera', async () => {
+  const truck = await standIn.book({ ticketCode: 'ABC123' });
+  await signIn(OPERATOR);
+  await screen.findByText(truck.plate);
+  await press('Scan ticket');
+  await standIn.inject({ path: '/tickets', times: 1, delayMs: 2000 });
+  const camera = await screen.findByTestId('camera', HIDDEN);
+  act(() => camera.props.onBarcodeScanned({ data: 'OTHER' }));
+
+  await type('Ticket code', 'ABC123');
+  fireEvent(screen.getByLabelText('Ticket code'), 'submitEditing');
+
+  await screen.findByRole('heading', { name: truck.plate });
+});
+
 test('with the camera denied, the Scanner and the photo screen lead to the settings', async () => {
   device.camera = 'denied';
   await standIn.book({ ticketCode: 'ABC123' });

@@ -20,7 +20,7 @@ export function ScannerScreen(): ReactNode {
       <ScrollBody>
         {offline && <Banner icon="offline" tone="amber" message={t('scanner.offline')} />}
         <TicketCamera onCode={reader.see} />
-        {reader.miss && <Banner key={reader.miss.code} icon="alert" tone="red" message={reader.miss.message} />}
+        {reader.miss !== null && <Banner icon="alert" tone="red" message={reader.miss} />}
         <CodeForm reader={reader} />
       </ScrollBody>
     </Screen>

@@ -36,7 +36,9 @@ export function SwitchRow({
   ...row
 }: RowProps & { value: boolean; onChange: (value: boolean) => void }): ReactNode {
   const palette = usePalette();
-  const thumbColor = value ? palette['on-accent'] : palette['on-night'];
+  // Except on iOS the thumb is larger than its track, so it has to stand out from the card.
+  const onColor = Platform.OS === 'ios' ? palette['on-accent'] : palette.ink;
+  const thumbColor = value ? onColor : palette['on-night'];
   return (
     <ListCard
       {...row}
