@@ -162,3 +162,21 @@ test('a long Panel scrolls to its end, and keeps its place behind an opened deli
 
   await expect(phone.row(trucks.at(-2)!)).toBeInViewport();
 });
+
+test('a delivery opens from a Panel that is still scrolling', async ({ phone, standIn }) => {
+  const first = await standIn.book(slotAt(0));
+  for (let index = 1; index < 300; index++) await standIn.book(slotAt(index * 2));
+  await phone.signIn(OPERATOR);
+
+  await phone.row(first).evaluate((row: HTMLElement) => {
+    let list = row;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
+    list.scrollTop += 3000;
+    requestAnimationFrame(() => row.click());
+  });
+
+  await expect(phone.status).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.page.getByTestId(/^schedule-row-/).first()).toBeVisible();
+  expect(await phone.page.getByTestId(/^schedule-row-/).count()).toBeLessThan(30);
+});
