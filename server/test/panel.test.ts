@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+
 import { bySlot, HOUR_MS, panelGroupOf, spanOfDays, STATUSES } from '@dock-scheduling/domain';
 import { expect, test } from 'vitest';
 
@@ -42,4 +44,18 @@ test("without a location or date, it is each location's own today", async () => 
   await slotAt('2027-01-06T12:00:00Z');
   expect((await panel('', await site.as('manager'))).items).toEqual([inNewYork, inSaoPaulo]);
   expect((await panel('')).items).toEqual([inSaoPaulo]);
+});
+
+test('a Panel that was asked for before shows every change, and only to those who may see it', async () => {
+  const query = `locationId=${NORTH}`;
+  const schedule = await site.schedule('confirmed');
+  expect([await panel(query), await panel(query)]).toEqual(Array(2).fill({ items: [schedule], carriedOver: [] }));
+  expect((await panel(query, await site.as('south-coordinator'))).code).toBe('not_found');
+
+  await operator.write(schedule, 'transition', { step: 'arrived' });
+  expect((await panel(query)).items[0].status).toBe('arrived');
+  await site.sql(`update schedules set driver_name = 'Changed by another program'`);
+  const headers = { authorization: `Bearer ${operator.accessToken}`, 'accept-encoding': 'br, gzip' };
+  const compressed = await site.app.inject({ url: `/schedules?${query}`, headers });
+  expect(JSON.parse(String(gunzipSync(compressed.rawPayload))).items[0].driverName).toBe('Changed by another program');
 });

@@ -1,6 +1,9 @@
-import type { OrderStatus, Status } from '../model/vocabulary';
+import { STATUSES, type OrderStatus, type Status } from '../model/vocabulary';
 
 const FELL_THROUGH: readonly Status[] = ['rejected', 'cancelled', 'no_show'];
+
+/** Still on their way to a receipt. An order with such a schedule is not received. */
+export const EXPECTED_STATUSES = STATUSES.filter((status) => status !== 'received' && !FELL_THROUGH.includes(status));
 
 /** An order's status follows from the statuses of all the schedules that deliver it. */
 export function orderStatusFrom(statuses: readonly Status[]): OrderStatus {

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import type pg from 'pg';
 
 import { toStatement, type Query } from './query';
@@ -57,7 +59,16 @@ export class Transaction {
     );
   }
 
+  /** Statements that are sent in one turn share one socket write. The embedded database has no socket. */
+  #gatherWrites(): void {
+    const { stream } = (this.#client as pg.Client).connection;
+    if (!(stream instanceof Socket) || stream.writableCorked) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+
   #send<Row>(statement: pg.QueryConfig): Promise<Row[]> {
+    this.#gatherWrites();
     const rows = this.#client.query(statement).then(
       (result) => result.rows as Row[],
       (error: unknown) => {

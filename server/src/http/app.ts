@@ -10,6 +10,7 @@ import { Refusal } from '../refusal';
 import type { ApiServices } from '../services';
 import { answerForFailure } from './failures';
 import { markOpen, serveOpenApi } from './openapi';
+import { GZIP_OPTIONS } from './reusable-json';
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './route-table';
 import { sendAnswer, type Api, type Routes } from './routes';
 import { webApp } from './web-app';
@@ -77,11 +78,10 @@ export async function buildApp(services: ApiServices, options: AppOptions = {}):
     const methods = ['GET', 'POST', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: options.allowedOrigins, methods, exposedHeaders: [SERVER_TIME_HEADER] });
   }
-  // A Panel is polled over a weak signal. The fastest level already makes it about a tenth of its size.
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
-    zlibOptions: { level: 1 },
+    zlibOptions: GZIP_OPTIONS,
     globalDecompression: false,
   });
   await liveRoute(app, services);

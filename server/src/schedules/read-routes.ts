@@ -1,6 +1,6 @@
 import { idParamsSchema, panelQuerySchema, panelSchema, scheduleDetailSchema } from '@dock-scheduling/domain';
 
-import { sendJson, type Routes } from '../http/routes';
+import type { Routes } from '../http/routes';
 import { readDetail } from './detail';
 import { readPanel } from './panel';
 
@@ -10,7 +10,7 @@ export const scheduleReadRoutes: Routes = (api, services) => {
   api.get(
     '/schedules',
     { schema: { tags, summary: "One day's Panel", querystring: panelQuerySchema, response: { 200: panelSchema } } },
-    async ({ identity, query }, reply) => sendJson(reply, await readPanel(services, identity, query)),
+    async ({ identity, query }, reply) => (await readPanel(services, identity, query)).send(reply),
   );
 
   api.get(

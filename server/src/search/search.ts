@@ -29,8 +29,10 @@ async function shortlistFor(
   tx: Transaction,
   { type, status }: SearchQuery,
 ): Promise<Pick<SearchShape, 'shortlist'> & { orderIds?: string[] }> {
-  if (status === undefined || status === 'received') return { shortlist: null };
-  if (type !== 'orders') return { shortlist: 'byStatus' };
+  if (status === undefined) return { shortlist: null };
+  if (status === 'received') return { shortlist: 'allButExpected' };
+  // All the schedules of a cancelled order are cancelled.
+  if (type !== 'orders' || status === 'cancelled') return { shortlist: 'byStatus' };
   const { ids } = (await tx.first(selectOrdersIn(status)))!;
   return ids.length > FEW_ORDERS ? { shortlist: null } : { shortlist: 'byOrders', orderIds: ids };
 }

@@ -1,4 +1,4 @@
-import type { Instant, SearchType } from '@dock-scheduling/domain';
+import { EXPECTED_STATUSES, type Instant, type SearchType } from '@dock-scheduling/domain';
 
 import { prepare, type Statement } from '../db/query';
 import type { PageRow } from '../http/paging';
@@ -9,8 +9,8 @@ import type { SpanColumns } from '../sites/locations';
 export interface SearchShape {
   type: SearchType;
   hasText: boolean;
-  /** The few schedules that the status filter leaves, if it leaves few. */
-  shortlist: 'byStatus' | 'byOrders' | null;
+  /** The few schedules that the status filter leaves, or for "received" the few that it rules out. */
+  shortlist: 'byStatus' | 'byOrders' | 'allButExpected' | null;
 }
 
 export type Position = [slotStart: Instant, scheduleId: string, recordId: string];
@@ -70,6 +70,9 @@ const SHORTLISTS = {
   byOrders: `select slot_start, id from of_orders where ${IN_WEEK} and ${IN_SCOPE}`,
 };
 
+const EXPECTED = `select slot_start, id from schedules
+  where company_id = ${COMPANY} and status = any('{${EXPECTED_STATUSES}}') and status <> 'received' and ${IN_WEEK}`;
+
 function filedUnder(condition: string): string {
   return `select slot_start, schedule_id from search_keys
     where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${IN_SCOPE}`;
@@ -77,10 +80,13 @@ function filedUnder(condition: string): string {
 
 /** One week's schedules that may hold a match, read from indexes alone. */
 function candidates({ type, hasText, shortlist }: SearchShape): string {
-  if (!hasText) return shortlist ? SHORTLISTS[shortlist] : filedUnder(`kind = '${OWN_KIND[type]}'`);
-  const byText = `${filedUnder(PLATE_MATCHES)} union all ${filedUnder(CODE_MATCHES)}`;
-  if (!shortlist) return byText;
-  return `select * from (${byText}) keys where exists (${SHORTLISTS[shortlist]}) intersect ${SHORTLISTS[shortlist]}`;
+  const filed = hasText
+    ? `${filedUnder(PLATE_MATCHES)} union all ${filedUnder(CODE_MATCHES)}`
+    : filedUnder(`kind = '${OWN_KIND[type]}'`);
+  if (!shortlist) return filed;
+  if (shortlist === 'allButExpected') return `(${filed}) except ${EXPECTED} and exists (${filed})`;
+  if (!hasText) return SHORTLISTS[shortlist];
+  return `select * from (${filed}) keys where exists (${SHORTLISTS[shortlist]}) intersect ${SHORTLISTS[shortlist]}`;
 }
 
 /** An order or invoice is found by its own number, or through a schedule, but not by a sibling's number. */
