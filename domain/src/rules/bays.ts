@@ -24,3 +24,8 @@ export function withHolder(bay: Bay, schedules: readonly Schedule[]): Bay {
   const holder = bay.kind === 'dock' ? occupantsOf(bay, schedules)[0] : undefined;
   return { ...bay, heldBy: holder?.id ?? null };
 }
+
+/** Docks before parking, and "Dock 2" before "Dock 10". */
+export function inYardOrder(a: Bay, b: Bay): number {
+  return a.kind.localeCompare(b.kind) || a.code.localeCompare(b.code, 'en', { numeric: true });
+}

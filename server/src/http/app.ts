@@ -41,6 +41,8 @@ export async function buildApp(services: ApiServices, options: AppOptions = {}):
     trustProxy: options.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Fastify's own refusal is not in our error format. A request that slips in during a shutdown is served instead.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: (error, request, reply) =>
       void sendAnswer(reply.headers(stamp()), answerForFailure(error, request.log)),

@@ -14,10 +14,3 @@ export function bayQuery(condition: string): string {
 export const selectBay = prepare<[bayId: string], Bay>(bayQuery('b.id = $1'));
 
 export const selectBaysAt = prepare<[locationIds: string[]], Bay>(bayQuery('b.location_id = any($1)'));
-
-/** Puts "Dock 2" before "Dock 10". */
-const codeOrder = new Intl.Collator('en', { numeric: true });
-
-export function inYardOrder(a: Bay, b: Bay): number {
-  return a.kind.localeCompare(b.kind) || codeOrder.compare(a.code, b.code);
-}

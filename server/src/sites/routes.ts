@@ -4,6 +4,7 @@ import {
   bayPatchSchema,
   baySchema,
   idParamsSchema,
+  inYardOrder,
   listOf,
   locationQuerySchema,
   locationSchema,
@@ -19,7 +20,7 @@ import type { Transaction } from '../db/transaction';
 import type { Routes } from '../http/routes';
 import { resync } from '../live/bus';
 import { found, Refusal } from '../refusal';
-import { inYardOrder, selectBay, selectBaysAt } from './bays';
+import { selectBay, selectBaysAt } from './bays';
 import { locationsInScope } from './locations';
 
 const tags = ['Locations and bays'];

@@ -2,6 +2,7 @@ import {
   applyChange,
   bayConcerned,
   bayRefusal,
+  inYardOrder,
   isOnSite,
   occupantsOf,
   withHolder,
@@ -38,7 +39,8 @@ export class Projection {
 
   bay(id: string | null): Bay | undefined {
     const bay = id === null ? undefined : this.source.bays.get(id);
-    if (!bay) return undefined;
+    // Parking has no holder to work out.
+    if (bay?.kind !== 'dock') return bay;
     const projected = withHolder(bay, [...this.onSite.values()]);
     // The server's word stands for a holder that the phone has not cached.
     return projected.heldBy === null && bay.heldBy !== null && !this.schedule(bay.heldBy) ? bay : projected;
@@ -48,7 +50,7 @@ export class Projection {
     return [...this.source.bays.values()]
       .filter((bay) => bay.locationId === locationId)
       .map((bay) => this.bay(bay.id) ?? bay)
-      .sort((a, b) => a.kind.localeCompare(b.kind) || a.code.localeCompare(b.code, 'en', { numeric: true }));
+      .sort(inYardOrder);
   }
 
   bayOptions(scheduleId: string): BayOption[] {
