@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native/pure';
 
 import { engine } from '@/lib/sync/app-engine';
+import { systemTime } from '@/lib/sync/system-time';
 import { hideToast } from '@/stores/toasts';
 
 import { standIn } from './app';
@@ -20,6 +21,19 @@ const logWarning = console.warn;
 console.warn = (...parts: unknown[]) => {
   if (!String(parts[0]).includes('scrollable node handle')) logWarning(...parts);
 };
+
+// The engine lives as long as the app does, so its timers would fire after Jest has torn the environment down.
+const startTimer = systemTime.after;
+const cancels: (() => void)[] = [];
+systemTime.after = (ms, task) => {
+  const cancel = startTimer(ms, task);
+  cancels.push(cancel);
+  return cancel;
+};
+afterAll(() => {
+  systemTime.after = () => () => undefined;
+  cancels.forEach((cancel) => cancel());
+});
 
 beforeEach(async () => {
   signal.online = true;

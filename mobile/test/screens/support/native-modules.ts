@@ -30,9 +30,10 @@ jest.mock('expo-network', () => ({
 
 jest.mock('@/lib/http/axios-transport', () => {
   const { axiosTransport } = jest.requireActual('@/lib/http/axios-transport');
+  const { signal } = require('./signal');
   return {
     axiosTransport: (request: unknown) =>
-      require('./signal').signal.online ? axiosTransport(request) : Promise.reject(new Error('Network Error')),
+      signal.online ? axiosTransport(request) : Promise.reject(new Error('Network Error')),
   };
 });
 
