@@ -2,8 +2,13 @@ import { STATUSES, type OrderStatus, type Status } from '../model/vocabulary';
 
 const FELL_THROUGH: readonly Status[] = ['rejected', 'cancelled', 'no_show'];
 
-/** Still on their way to a receipt. An order with such a schedule is not received. */
-export const EXPECTED_STATUSES = STATUSES.filter((status) => status !== 'received' && !FELL_THROUGH.includes(status));
+/** The statuses that the schedules of an order can have. */
+export const STATUSES_UNDER_ORDER: Record<OrderStatus, readonly Status[]> = {
+  open: STATUSES.filter((status) => status !== 'received'),
+  partial: STATUSES,
+  received: ['received', ...FELL_THROUGH],
+  cancelled: ['cancelled'],
+};
 
 /** An order's status follows from the statuses of all the schedules that deliver it. */
 export function orderStatusFrom(statuses: readonly Status[]): OrderStatus {

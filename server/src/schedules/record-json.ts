@@ -31,4 +31,4 @@ export const HISTORY_JSON = `json_build_object(
   'at', iso(h.at), 'recordedAt', iso(h.recorded_at), 'changeKey', h.change_key)`;
 
 /** `i` is an invoice and `s` its schedule. */
-export const INVOICE_DETAIL_JSON = `(${INVOICE_JSON}::jsonb || jsonb_build_object('schedule', s.document::jsonb))`;
+export const INVOICE_DETAIL_JSON = `(left(${INVOICE_JSON}::text, -1) || ', "schedule" : ' || s.document || '}')`;

@@ -1,4 +1,4 @@
-import { EXPECTED_STATUSES, type Instant, type SearchType } from '@dock-scheduling/domain';
+import type { Instant, SearchType, Status } from '@dock-scheduling/domain';
 
 import { prepare, type Statement } from '../db/query';
 import type { PageRow } from '../http/paging';
@@ -9,8 +9,8 @@ import type { SpanColumns } from '../sites/locations';
 export interface SearchShape {
   type: SearchType;
   hasText: boolean;
-  /** The few schedules that the status filter leaves, or for "received" the few that it rules out. */
-  shortlist: 'byStatus' | 'byOrders' | 'allButExpected' | null;
+  /** The schedules that the status filter leaves. Most are received, so that status is a bound and not a list. */
+  shortlist: 'byStatus' | 'byStatusOrReceived' | 'byOrders' | null;
 }
 
 export type Position = [slotStart: Instant, scheduleId: string, recordId: string];
@@ -23,14 +23,18 @@ export type SearchValues = [
   status: string | null,
   code: string | null,
   plate: string | null,
-  orderIds: string[],
+  orderIds: readonly string[],
+  shortlistedStatuses: readonly Status[],
 ];
 
-const PARAMETERS = 'uuid[] timestamptz[] timestamptz[] timestamptz uuid uuid uuid int text text text uuid[]'
+const PARAMETERS = 'uuid[] timestamptz[] timestamptz[] timestamptz uuid uuid uuid int text text text uuid[] text[]'
   .split(' ')
   .map((type, index) => `$${index + 1}::${type}`);
 const [LOCATIONS, STARTS, ENDS, AFTER_SLOT, AFTER_SCHEDULE, AFTER_RECORD] = PARAMETERS;
-const [COMPANY, LIMIT, STATUS, CODE, PLATE, ORDERS] = PARAMETERS.slice(6);
+const [COMPANY, LIMIT, STATUS, CODE, PLATE, ORDERS, STATUSES] = PARAMETERS.slice(6);
+
+/** Up to this many matches in a week are quicker to look up than the week's list is to read. */
+const FEW_KEYS = 4;
 
 const OWN_KIND: Record<SearchType, string> = { schedules: 'ticket', orders: 'order', invoices: 'invoice' };
 
@@ -39,12 +43,19 @@ function startsWith(column: string, prefix: string | undefined): string {
   return `(${column} >= ${prefix} and ${column} < ${prefix} || chr(1114111))`;
 }
 
-const PLATE_MATCHES = `kind = 'plate' and ${startsWith('key', PLATE)}`;
-const CODE_MATCHES = `kind in ('invoice', 'order', 'ticket') and ${startsWith('key', CODE)}`;
+/** One for each kind of key, so that each is one range of the index. */
+const TEXT_MATCHES = ['plate', ...Object.values(OWN_KIND)].map(
+  (kind) => `kind = '${kind}' and ${startsWith('key', kind === 'plate' ? PLATE : CODE)}`,
+);
 
-/** For a row with `location_id` and `slot_start`. A location outside the search has no span, and so fails. */
-const IN_SCOPE = `slot_start >= (${STARTS})[array_position(${LOCATIONS}, location_id)]
-  and slot_start < (${ENDS})[array_position(${LOCATIONS}, location_id)]`;
+/** For a row with `location_id` and `slot_start`. Only at the ends of the range does a location's own day matter. */
+const IN_SCOPE = `location_id = any (${LOCATIONS}) and (
+  slot_start >= (select max(first) from unnest(${STARTS}) first) and slot_start < (select min(next) from unnest(${ENDS}) next)
+  or slot_start >= (${STARTS})[array_position(${LOCATIONS}, location_id)]
+    and slot_start < (${ENDS})[array_position(${LOCATIONS}, location_id)])`;
+
+/** The same for an index scan, which can test a range of locations but not a list. They come in order of id. */
+const IN_INDEXED_SCOPE = `location_id between (${LOCATIONS})[1] and (${LOCATIONS})[cardinality(${LOCATIONS})] and ${IN_SCOPE}`;
 
 const IN_WEEK = `slot_start >= weeks.week and slot_start < weeks.week + interval '168 hours'`;
 
@@ -64,29 +75,35 @@ const OF_ORDERS = `of_orders as materialized (
     lateral (select schedule_id from schedule_orders where order_id = wanted offset 0) link,
     lateral (select slot_start, id, location_id from schedules where id = schedule_id offset 0) s)`;
 
-const SHORTLISTS = {
-  byStatus: `select slot_start, id from schedules
-    where company_id = ${COMPANY} and status = ${STATUS} and status <> 'received' and ${IN_WEEK} and ${IN_SCOPE}`,
-  byOrders: `select slot_start, id from of_orders where ${IN_WEEK} and ${IN_SCOPE}`,
-};
+function withStatus(status: string): string {
+  return `from schedules where company_id = ${COMPANY} and status = ${status} and ${IN_WEEK} and ${IN_INDEXED_SCOPE}`;
+}
 
-const EXPECTED = `select slot_start, id from schedules
-  where company_id = ${COMPANY} and status = any('{${EXPECTED_STATUSES}}') and status <> 'received' and ${IN_WEEK}`;
+const LAST_RECEIVED = `(select slot_start ${withStatus(`'received'`)} order by slot_start desc limit 1)`;
+
+/** One status at a time, because for a list of them the planner prefers an index that holds none. */
+const OF_STATUSES = `from unnest(${STATUSES}) wanted, lateral (select slot_start, id ${withStatus('wanted')} offset 0) s`;
 
 function filedUnder(condition: string): string {
   return `select slot_start, schedule_id from search_keys
-    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${IN_SCOPE}`;
+    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${IN_INDEXED_SCOPE}`;
 }
 
 /** One week's schedules that may hold a match, read from indexes alone. */
 function candidates({ type, hasText, shortlist }: SearchShape): string {
-  const filed = hasText
-    ? `${filedUnder(PLATE_MATCHES)} union all ${filedUnder(CODE_MATCHES)}`
-    : filedUnder(`kind = '${OWN_KIND[type]}'`);
+  const filed = hasText ? TEXT_MATCHES.map(filedUnder).join(' union all ') : filedUnder(`kind = '${OWN_KIND[type]}'`);
   if (!shortlist) return filed;
-  if (shortlist === 'allButExpected') return `(${filed}) except ${EXPECTED} and exists (${filed})`;
-  if (!hasText) return SHORTLISTS[shortlist];
-  return `select * from (${filed}) keys where exists (${SHORTLISTS[shortlist]}) intersect ${SHORTLISTS[shortlist]}`;
+
+  const listed = shortlist === 'byOrders' ? `from of_orders where ${IN_WEEK} and ${IN_SCOPE}` : OF_STATUSES;
+  // "is true" keeps the list from becoming a join, so that it is read only in a week where the text matches.
+  const isListed = `(schedule_id in (select id ${listed})) is true`;
+  if (shortlist === 'byStatusOrReceived') {
+    return `select * from (${filed} offset 0) keys
+      where (${LAST_RECEIVED} is not null or exists (select ${listed})) and (slot_start <= ${LAST_RECEIVED} or ${isListed})`;
+  }
+  if (!hasText) return `select slot_start, id ${listed}`;
+  return `with keys as materialized (${filed})
+    select * from keys where exists (select ${listed}) and (not exists (select from keys offset ${FEW_KEYS}) or ${isListed})`;
 }
 
 /** An order or invoice is found by its own number, or through a schedule, but not by a sibling's number. */
@@ -94,7 +111,7 @@ function foundThrough(scheduleId: string, numberKey: string, { type, hasText }: 
   if (!hasText) return 'true';
   return `(${startsWith(numberKey, CODE)} or exists (
     select from (select kind, key from search_keys where schedule_id = ${scheduleId} offset 0) keys
-    where kind <> '${OWN_KIND[type]}' and (${PLATE_MATCHES} or ${CODE_MATCHES})))`;
+    where kind <> '${OWN_KIND[type]}' and (${TEXT_MATCHES.join(' or ')})))`;
 }
 
 function hasStatus(alias: string): string {
