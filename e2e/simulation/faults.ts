@@ -104,6 +104,7 @@ export class Faults {
         const before = phone.clockErrorMs;
         phone.clockErrorMs = this.clockError();
         spells.jumpedAt = timeline.now;
+        operator.clockBreaks += 1;
         // A running app can tell that its clock went back, but not that it went forward.
         if (phone.clockErrorMs > before) operator.knowsTime = false;
       }
@@ -117,6 +118,7 @@ export class Faults {
     const { disk, clockErrorMs } = operator.phone;
     const { offset = 0 } = JSON.parse(disk.get(CLOCK_KEY) ?? '{}') as { offset?: number };
     operator.knowsTime = Math.abs(offset + clockErrorMs) < 2 * QUICK_REPLY_MS;
+    operator.clockBreaks += 1;
     operator.launch();
   }
 

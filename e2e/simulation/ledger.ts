@@ -18,8 +18,8 @@ export interface Intent {
   scheduleId: string;
   /** The `updatedAt` on screen. */
   seenVersion: number;
-  /** Null when the phone's clock had jumped where it could not tell. */
-  trueTapTime: number | null;
+  /** Gives null if the phone's clock has jumped where the phone cannot tell. */
+  trueTapTime: () => number | null;
 }
 
 interface Promised extends Intent {
@@ -128,8 +128,9 @@ export class Ledger {
     const unseen = earlier.find((write) => write.version > change.seenVersion && this.isColleagues(write, owner));
     insist(!unseen || done === 'notes', 'no overwriting', `${key} of ${owner} went over ${unseen?.key}, unseen`);
 
-    if (change.trueTapTime === null) return;
-    const error = Math.abs(Date.parse(entry.payload.tappedAt ?? '') - transitMs - change.trueTapTime);
+    const trueTapTime = change.trueTapTime();
+    if (trueTapTime === null) return;
+    const error = Math.abs(Date.parse(entry.payload.tappedAt ?? '') - transitMs - trueTapTime);
     insist(error <= TAP_TOLERANCE_MS, 'true tap times', `${key} of ${owner} is ${error} ms off`);
     this.tapTimesChecked += 1;
     this.worstTapErrorMs = Math.max(this.worstTapErrorMs, error);

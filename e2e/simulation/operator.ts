@@ -28,6 +28,8 @@ type Tap = Pick<Intent, 'scheduleId' | 'seenVersion' | 'trueTapTime'>;
 export class Operator {
   /** Whether the phone could know the true time, were its user to tap now. */
   knowsTime = false;
+  /** Counts restarts and jumps of the clock. With none since a tap, the next reply reveals its time. */
+  clockBreaks = 0;
   wantsToSwap = false;
   private isBusy = false;
   private tap: Tap | undefined;
@@ -165,7 +167,9 @@ export class Operator {
   }
 
   private noteTap(scheduleId: string, seenUpdatedAt: string): void {
-    const trueTapTime = this.knowsTime ? this.shift.timeline.now : null;
+    const { knowsTime, clockBreaks } = this;
+    const { now } = this.shift.timeline;
+    const trueTapTime = (): number | null => (knowsTime || clockBreaks === this.clockBreaks ? now : null);
     this.tap = { scheduleId, seenVersion: Date.parse(seenUpdatedAt), trueTapTime };
     this.retrying = undefined;
   }
@@ -179,7 +183,7 @@ export class Operator {
     const tap = this.tap ?? {
       scheduleId,
       seenVersion: Date.parse(cache.schedules.get(scheduleId)?.updatedAt ?? ''),
-      trueTapTime: null,
+      trueTapTime: () => null,
     };
     this.shift.ledger.intend(key, { owner: `${this.name}/${userId}`, userId, ...tap }, this.retrying);
     return key;

@@ -23,6 +23,7 @@ export const outboxItemSchema = z.object({
   /** The bay that the user saw on the schedule. */
   seenBayId: z.guid().nullable(),
   tappedAt: instant,
+  stretch: z.number().optional(),
   /** The server's verdict. It is the one thing that is ever added to a stored item, and it is never sent. */
   refusal: z
     .object({ code: z.enum(ERROR_CODES), message: z.string(), byOthers: z.array(historyEventSchema) })

@@ -1,10 +1,11 @@
-import { nextStep, noteBodyField, toInstant, type Base, type Instant, type Schedule } from '@dock-scheduling/domain';
+import { nextStep, noteBodyField, type Base, type Instant, type Schedule } from '@dock-scheduling/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { Projection } from '../cache/projection';
 import type { ScheduleCache } from '../cache/schedule-cache';
 import { ApiError } from '../http/api-error';
 import { createSerial } from '../sync/serial';
+import type { ServerClock } from '../sync/server-clock';
 import { Signal } from '../sync/signal';
 import type { QueuedChange, RecordResult, RetryAnswers, RetryOutcome, Sighting } from '../sync/types';
 import type { ConflictChain } from './lanes';
@@ -19,7 +20,7 @@ type YardDraft = Exclude<QueuedChange, { action: 'notes' }>;
 export interface RecorderParts {
   outbox: Outbox;
   cache: ScheduleCache;
-  now: () => number;
+  clock: ServerClock;
   loadDetail: (scheduleId: string) => Promise<void>;
 }
 
@@ -61,10 +62,10 @@ export class Recorder {
     const schedule = this.parts.cache.schedules.get(scheduleId);
     if (!schedule) throw new ApiError('not_found');
     const change = { action: 'notes', body: noteBodyField.parse(text) } as const;
-    const tappedAt = toInstant(this.parts.now());
+    const tap = this.parts.clock.tap();
     await this.serial(async () => {
-      if (!this.hasNote(scheduleId, change.body, tappedAt))
-        await this.save(schedule, { change, tappedAt, seenBayId: null }, null);
+      if (!this.hasNote(scheduleId, change.body, tap.tappedAt))
+        await this.save(schedule, { change, ...tap, seenBayId: null }, null);
     });
   }
 
@@ -94,22 +95,18 @@ export class Recorder {
   }
 
   private record(seen: Sighting, change: YardDraft): Promise<RecordResult> {
-    const tappedAt = this.parts.now();
+    const tap = this.parts.clock.tap();
     return this.serial(async () => {
       const { schedule } = seen;
       const last = this.lastRecorded.get(schedule.id);
       const sinceLooking = last?.key === seen.lastRecordedKey ? undefined : last;
       if (this.spent.has(seen) || shallow<QueuedChange | undefined>(sinceLooking?.change, change)) return 'repeat';
-      const outcome = this.project().judge(schedule, change, tappedAt);
+      const outcome = this.project().judge(schedule, change, Date.parse(tap.tappedAt));
       if (!outcome.ok) return outcome.code;
 
       // The user's own change from the same view hides nobody else's, so this one may follow it.
       const base = sinceLooking && shallow(sinceLooking.base, seen.base) ? { after: sinceLooking.key } : seen.base;
-      const item = await this.save(
-        schedule,
-        { change, tappedAt: toInstant(tappedAt), seenBayId: schedule.bayId },
-        base,
-      );
+      const item = await this.save(schedule, { change, ...tap, seenBayId: schedule.bayId }, base);
       this.spent.add(seen);
       if (outcome.history.some(({ type }) => type === 'bay_cleared')) this.losesBay.emit(item);
       return 'saved';

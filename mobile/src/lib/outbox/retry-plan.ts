@@ -1,13 +1,13 @@
-import { hasRecordedStep, type Bay, type Instant, type Schedule } from '@dock-scheduling/domain';
+import { hasRecordedStep, type Bay, type Schedule } from '@dock-scheduling/domain';
 
 import type { Projection } from '../cache/projection';
+import type { Tap } from '../sync/server-clock';
 import type { QueuedChange, RetryAnswers, RetryOutcome } from '../sync/types';
 import type { ConflictChain } from './lanes';
 import type { OutboxItem } from './outbox-item';
 
-export interface PlannedChange {
+export interface PlannedChange extends Tap {
   change: QueuedChange;
-  tappedAt: Instant;
   seenBayId: string | null;
 }
 
@@ -32,15 +32,15 @@ class Replanner {
   }
 
   take(item: OutboxItem): Question | undefined {
-    const { change, tappedAt } = item;
+    const { change } = item;
     if (change.action === 'bay') return this.takeBay(item, change);
-    if (change.action === 'notes') return this.plan(change, tappedAt);
+    if (change.action === 'notes') return this.plan(change, item);
     if (hasRecordedStep(this.schedule, change.step)) return this.skip();
     if (change.step === 'unloading' && this.schedule.status === 'arrived' && this.schedule.bayId === null) {
-      const question = this.planChosenBay(tappedAt);
+      const question = this.planChosenBay(item);
       if (question) return question;
     }
-    return this.plan(change, tappedAt);
+    return this.plan(change, item);
   }
 
   private takeBay(item: OutboxItem, change: Extract<QueuedChange, { action: 'bay' }>): Question | undefined {
@@ -54,21 +54,21 @@ class Replanner {
     if (isColleagues && this.answers.replaceBay === false) return this.skip();
     const wasRefusedOverBay = item.refusal?.code === 'dock_taken' || item.refusal?.code === 'bay_inactive';
     // The sheet shows the present bay, so a choice made in it needs no further question.
-    if (wasRefusedOverBay || !outcome.ok) return this.planChosenBay(item.tappedAt);
+    if (wasRefusedOverBay || !outcome.ok) return this.planChosenBay(item);
     if (isColleagues && this.answers.replaceBay === undefined) {
       return { type: 'askReplaceBay', theirs: this.projection.bay(bayId)?.code ?? '', mine: change.bayCode };
     }
-    return this.plan(change, item.tappedAt);
+    return this.plan(change, item);
   }
 
-  private planChosenBay(tappedAt: Instant): Question | undefined {
+  private planChosenBay(tap: Tap): Question | undefined {
     const bay = this.chosenBay;
     if (!bay) return this.needsBay;
     if (bay.id === this.schedule.bayId) return this.skip();
-    return this.plan({ action: 'bay', bayId: bay.id, bayCode: bay.code }, tappedAt);
+    return this.plan({ action: 'bay', bayId: bay.id, bayCode: bay.code }, tap);
   }
 
-  private plan(change: QueuedChange, tappedAt: Instant): Question | undefined {
+  private plan(change: QueuedChange, { tappedAt, stretch }: Tap): Question | undefined {
     const seenBayId = this.schedule.bayId;
     if (change.action !== 'notes') {
       const outcome = this.projection.judge(this.schedule, change, Date.parse(tappedAt));
@@ -76,7 +76,7 @@ class Replanner {
         return outcome.code === 'invalid_step' ? { type: 'impossible', code: outcome.code } : this.needsBay;
       this.schedule = outcome.schedule;
     }
-    this.changes.push({ change, tappedAt, seenBayId });
+    this.changes.push({ change, tappedAt, stretch, seenBayId });
     return undefined;
   }
 

@@ -75,7 +75,9 @@ export class Sender {
         if (!clock.isConfirmed() && !link.offline) throw new ApiError('timeout');
         continue;
       }
-      const verdicts = await deliver(session, batch, () => clock.now()).catch((): Verdict[] => []);
+      // The server trusts only the time from tap to sending, so an error that both share drops out.
+      const sendTime = (): number => clock.now() + clock.errorAt(first);
+      const verdicts = await deliver(session, batch, sendTime).catch((): Verdict[] => []);
       if (session.hasEnded) return;
       this.accept(verdicts);
       if (verdicts.length < batch.length) await this.handleFailure(first);
@@ -87,9 +89,11 @@ export class Sender {
   }
 
   private nextBatch(): OutboxItem[] {
-    const batch = this.parts.outbox.lanes.waiting.slice(0, LIMITS.replayItems);
-    const alone = batch.findIndex((item) => this.goesAlone(item));
-    return alone < 0 ? batch : batch.slice(0, Math.max(1, alone));
+    const { outbox, clock } = this.parts;
+    const batch = outbox.lanes.waiting.slice(0, LIMITS.replayItems);
+    // A request has one time of sending, so its taps must share the clock's error.
+    const end = batch.findIndex((item) => this.goesAlone(item) || clock.errorAt(item) !== clock.errorAt(batch[0]!));
+    return end < 0 ? batch : batch.slice(0, Math.max(1, end));
   }
 
   private async handleFailure(first: OutboxItem): Promise<void> {

@@ -13,7 +13,7 @@ import { countOthersUnsent, readRecord } from '../storage/records';
 import type { Cancel, Ports } from './ports';
 import { RetryLoop } from './retry-loop';
 import { createSerial, ignore } from './serial';
-import { ServerClock } from './server-clock';
+import { clockMemorySchema, ServerClock } from './server-clock';
 import { Signal } from './signal';
 import type { SignInResult, SyncNotice } from './types';
 import { clearUserViews, createViews, publish, type Views } from './views';
@@ -31,7 +31,6 @@ const SIGN_IN_FAILURES = [
 ] as const;
 
 const storedServerSchema = z.object({ address: z.string() });
-const storedClockSchema = z.object({ offset: z.number(), heardAt: z.number() });
 
 /** The phone's side of the product without its screens: who is signed in, on which server, and their workspace. */
 export class SyncEngine {
@@ -81,10 +80,10 @@ export class SyncEngine {
       const { storage } = this.ports;
       const [server, clock] = await Promise.all([
         readRecord(storage, SERVER_KEY, storedServerSchema).catch(ignore),
-        readRecord(storage, CLOCK_KEY, storedClockSchema).catch(ignore),
+        readRecord(storage, CLOCK_KEY, clockMemorySchema).catch(ignore),
       ]);
       if (server) this.link = this.linkTo(server.address);
-      if (clock) this.clock.restore(clock);
+      this.clock.start(clock);
       this.tick();
       const signedIn = await this.keeper.read(this.link.server).catch(ignore);
       if (signedIn) return this.enter(signedIn);

@@ -1,5 +1,9 @@
+import { toInstant, type Instant } from '@dock-scheduling/domain';
+import { z } from 'zod';
+
 import type { Time } from './ports';
 import { Signal } from './signal';
+import { Stretches, stretchMemorySchema } from './stretches';
 
 /** Smaller differences are drift and rounding. */
 const JUMP_MS = 1000;
@@ -9,10 +13,17 @@ const SLOWEST_USEFUL_REPLY_MS = 30_000;
 
 const STORE_EVERY_MS = 60_000;
 
-export interface ClockMemory {
-  offset: number;
+export const clockMemorySchema = stretchMemorySchema.extend({
+  offset: z.number(),
   /** The time that the server last stated. */
-  heardAt: number;
+  heardAt: z.number(),
+});
+export type ClockMemory = z.infer<typeof clockMemorySchema>;
+
+export interface Tap {
+  tappedAt: Instant;
+  /** The stretch of the tap, if the server had not vouched for the clock in it. */
+  stretch?: number;
 }
 
 /** The server's time as the phone knows it: the phone's clock plus the last known offset. */
@@ -21,8 +32,9 @@ export class ServerClock {
   readonly changed = new Signal();
   private offset = 0;
   private heardAt = 0;
+  private stretches = new Stretches();
   private announced = this.memory;
-  private confirmed = false;
+  private hasStarted = false;
   private last: { wall: number; steady: number };
 
   constructor(private readonly time: Time) {
@@ -30,15 +42,21 @@ export class ServerClock {
   }
 
   get memory(): ClockMemory {
-    return { offset: this.offset, heardAt: this.heardAt };
+    return { offset: this.offset, heardAt: this.heardAt, ...this.stretches.memory };
   }
 
-  restore({ offset, heardAt }: ClockMemory): void {
+  /** Goes on from what the app stored when it last ran. */
+  start({ offset, heardAt, ...stretches }: ClockMemory = this.memory): void {
     this.offset = offset;
     this.heardAt = heardAt;
-    this.announced = this.memory;
+    this.stretches = new Stretches(stretches);
+    const estimate = this.now();
     // A flat battery can reset the phone's clock by years, but it is never earlier than the last reply.
-    this.shift(Math.max(0, heardAt - this.now()));
+    const lostMs = Math.max(0, heardAt - estimate);
+    const breakMs = lostMs > 0 ? -lostMs : Math.max(0, estimate - (this.stretches.uncheckedId ?? heardAt));
+    this.hasStarted = true;
+    this.stretches.begin(estimate + lostMs, breakMs);
+    this.shift(lostMs);
   }
 
   now(): number {
@@ -46,16 +64,28 @@ export class ServerClock {
     const steady = this.time.steady();
     const jump = wall - this.last.wall - (steady - this.last.steady);
     this.last = { wall, steady };
-    if (Math.abs(jump) > JUMP_MS) this.confirmed = false;
-    // A jump forward looks just like sleep, so only a jump back can be undone without the server.
-    if (jump < -JUMP_MS) this.shift(-jump);
+    if (this.hasStarted && Math.abs(jump) > JUMP_MS) {
+      // A jump forward looks just like sleep, so only a jump back can be undone without the server.
+      const lostMs = Math.max(0, -jump);
+      this.stretches.begin(wall + this.offset + lostMs, jump + lostMs);
+      this.shift(lostMs);
+    }
     return wall + this.offset;
+  }
+
+  tap(): Tap {
+    return { tappedAt: toInstant(this.now()), stretch: this.stretches.uncheckedId };
+  }
+
+  /** How far ahead the clock has turned out to be at a tap. */
+  errorAt({ stretch }: Tap): number {
+    return this.stretches.aheadMs(stretch);
   }
 
   /** Whether the server has vouched for the offset since the app started and the clock last jumped. */
   isConfirmed(): boolean {
     this.now();
-    return this.confirmed;
+    return this.hasStarted && this.stretches.uncheckedId === undefined;
   }
 
   /** Call as a request leaves. The result takes the time that its reply states. */
@@ -64,19 +94,23 @@ export class ServerClock {
     const sent = this.last;
     return (serverTime) => {
       const estimate = this.now();
-      this.heardAt = serverTime;
       const elapsed = Math.max(this.last.wall - sent.wall, this.last.steady - sent.steady);
+      if (elapsed > SLOWEST_USEFUL_REPLY_MS) return;
+      this.heardAt = serverTime;
       // The true time lies within one round trip of the stated one. Moving no further than into that
       // window means that a slow reply never spoils a good offset.
-      this.confirmed ||= elapsed <= SLOWEST_USEFUL_REPLY_MS;
-      this.shift(Math.min(Math.max(estimate, serverTime), serverTime + elapsed) - estimate);
+      const aheadMs = Math.round(estimate - Math.min(Math.max(estimate, serverTime), serverTime + elapsed));
+      if (this.stretches.uncheckedId !== undefined) this.stretches.check(aheadMs);
+      this.shift(-aheadMs);
     };
   }
 
   private shift(byMs: number): void {
     this.offset += Math.round(byMs);
-    const { offset, heardAt } = this.announced;
-    if (Math.abs(this.offset - offset) <= JUMP_MS && Math.abs(this.heardAt - heardAt) < STORE_EVERY_MS) return;
+    const { offset, heardAt, unchecked } = this.announced;
+    const isMuchTheSame =
+      Math.abs(this.offset - offset) <= JUMP_MS && Math.abs(this.heardAt - heardAt) < STORE_EVERY_MS;
+    if (isMuchTheSame && unchecked === this.stretches.memory.unchecked) return;
     this.announced = this.memory;
     this.changed.emit();
   }

@@ -89,7 +89,7 @@ export class Workspace {
     this.cacheFiles = cacheFiles;
     this.outbox = outbox;
     this.catchUp = new CatchUp({ ...around, ...ports, session, cache, choice, calendar, inUse: () => this.inUse() });
-    this.recorder = new Recorder({ outbox, cache, now, loadDetail: (id) => this.catchUp.loadDetail(id) });
+    this.recorder = new Recorder({ outbox, cache, clock, loadDetail: (id) => this.catchUp.loadDetail(id) });
     this.sender = new Sender({ outbox, session, link, cache, cacheFiles, clock, time: ports.time });
     this.photos = new PhotoQueue({ ...ports, shelf: photoShelf, session, link, cache, now, announce });
     this.live = new LiveSocket(session, ports);
