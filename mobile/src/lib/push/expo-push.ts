@@ -2,10 +2,13 @@ import { notificationSchema } from '@dock-scheduling/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { deviceStorage } from '../storage/device-storage';
+import { ignore } from '../sync/serial';
 import { t } from '../text';
 import type { PushGateway, PushHandler, SystemAlerts } from './push-gateway';
 
 const CHANNEL = 'appointments';
+const ASKED_KEY = 'alerts-asked';
 
 function deliver({ request }: Notifications.Notification, handler: PushHandler): void {
   const notification = notificationSchema.safeParse(request.content.data).data;
@@ -31,9 +34,10 @@ Notifications.setNotificationHandler({
 
 export const expoAlerts: SystemAlerts = {
   async permission() {
-    const { granted, status } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return status === 'undetermined' ? 'undetermined' : 'denied';
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') return 'granted';
+    // From Android 13, the status is "denied" even before the user has been asked.
+    return !granted && canAskAgain ? 'undetermined' : 'denied';
   },
   async askPermission() {
     await openChannel();
@@ -49,14 +53,29 @@ export const expoAlerts: SystemAlerts = {
   },
   clear: () => Notifications.dismissAllNotificationsAsync(),
   onTap(handler) {
-    const listener = Notifications.addNotificationResponseReceivedListener((tap) => deliver(tap.notification, handler));
+    function open({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      deliver(notification, handler);
+    }
+    const listener = Notifications.addNotificationResponseReceivedListener(open);
+    // The tap that started the app was reported before anything listened.
+    const missed = Notifications.getLastNotificationResponse();
+    if (missed) open(missed);
     return () => listener.remove();
   },
 };
 
+/** After a refusal Android would show its dialog again at once, since closing it is a return to the app. */
+async function askOnce(): Promise<void> {
+  const [asked] = await deviceStorage.read([ASKED_KEY]);
+  if (asked?.[1]) return;
+  await deviceStorage.write(ASKED_KEY, 'true').catch(ignore);
+  await expoAlerts.askPermission();
+}
+
 export const expoPushGateway: PushGateway = {
   async register() {
-    if ((await expoAlerts.permission()) === 'undetermined') await expoAlerts.askPermission();
+    if ((await expoAlerts.permission()) === 'undetermined') await askOnce();
     if ((await expoAlerts.permission()) !== 'granted') return null;
     try {
       const { data } = await Notifications.getDevicePushTokenAsync();
