@@ -46,11 +46,12 @@ test('Android backs up neither tokens nor the queue', () => {
   expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
-test('iOS explains the camera and the photo picker in our words, and mentions nothing else', () => {
+test('iOS explains the camera, the photo picker and the local network in our words, and mentions nothing else', () => {
   const usage = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
   expect(Object.fromEntries(usage)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('ticket barcodes'),
+    NSLocalNetworkUsageDescription: expect.stringContaining('company’s server'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('to a delivery'),
   });
 });

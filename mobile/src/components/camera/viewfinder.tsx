@@ -45,6 +45,25 @@ function NoCamera({ access: { state, retry }, purpose }: Pick<ViewfinderProps, '
   );
 }
 
+function LiveCamera({ enableTorch, onCameraReady, ...camera }: CameraViewProps & { ref?: Ref<CameraView> }): ReactNode {
+  // iOS applies the torch when the setting changes, and not again once its session has started.
+  const [running, setRunning] = useState(false);
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <CameraView
+        {...camera}
+        testID="camera"
+        style={{ flex: 1 }}
+        enableTorch={enableTorch && running}
+        onCameraReady={() => {
+          setRunning(true);
+          onCameraReady?.();
+        }}
+      />
+    </View>
+  );
+}
+
 /** The camera's picture with its torch, or why there is none. The camera runs only while its screen is in view. */
 export function Viewfinder({ access, purpose, cameraRef, children, ...camera }: ViewfinderProps): ReactNode {
   const palette = usePalette();
@@ -60,16 +79,7 @@ export function Viewfinder({ access, purpose, cameraRef, children, ...camera }: 
       )}
       {access.state === 'ready' && focused && (
         <>
-          <View aria-hidden style={StyleSheet.absoluteFill}>
-            <CameraView
-              ref={cameraRef}
-              testID="camera"
-              style={{ flex: 1 }}
-              enableTorch={torch}
-              onMountError={access.reportFailure}
-              {...camera}
-            />
-          </View>
+          <LiveCamera ref={cameraRef} enableTorch={torch} onMountError={access.reportFailure} {...camera} />
           {children}
           <View className="absolute end-3 top-3">
             <IconButton

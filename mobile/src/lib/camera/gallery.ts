@@ -5,7 +5,7 @@ export interface LocalPhoto {
   mimeType: string;
 }
 
-/** Below 1, a phone encodes the photo anew, which also turns HEIC into a JPEG that the server reads. */
+/** Below 1, Android encodes the photo anew, which also turns HEIC into a JPEG that the server reads. */
 export const PHOTO_QUALITY = 0.8;
 
 /** Null when the user picks nothing. The system's picker needs no permission. */
@@ -13,6 +13,7 @@ export async function pickFromGallery(): Promise<LocalPhoto | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     quality: PHOTO_QUALITY,
+    // iOS hands over HEIC at any quality, unless it is asked for this form.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   const picked = assets?.[0];
