@@ -16,7 +16,11 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/native-modules.ts'],
+  setupFiles: [
+    '<rootDir>/test/screens/support/server-address.ts',
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/screens/support/native-modules.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/each-test.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${COMPILED.join('|')})`,
@@ -27,7 +31,7 @@ const project = (platform) => ({
     '\\.css$': '<rootDir>/test/screens/support/no-styles.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@gorhom/bottom-sheet$': require.resolve('@gorhom/bottom-sheet/src/index.ts'),
-    // Node's build, since the tests talk to a real stand-in and have no XMLHttpRequest.
+    // Node's build, which can also reach the stand-in without XMLHttpRequest.
     '^axios$': require.resolve('axios'),
   },
 });
@@ -36,7 +40,6 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/screens/support/start-stand-in.ts',
   globalTeardown: '<rootDir>/test/screens/support/stop-stand-in.ts',
-  // Each test resets the one stand-in.
-  maxWorkers: 1,
+  maxWorkers: 3,
   testTimeout: 120_000,
 };

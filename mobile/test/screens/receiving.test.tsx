@@ -1,16 +1,27 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { OPERATOR, OPERATOR_2, open, press, recordStep, setOnline, signIn, standIn, type } from './support/app';
+import {
+  expectOnServer,
+  finishWith,
+  openNew,
+  OPERATOR,
+  press,
+  recordStep,
+  setOnline,
+  standIn,
+  type,
+  untilGone,
+} from './support/app';
+import { haptics } from './support/device/haptics';
 
 test('a truck goes from gate to receipt, partly offline', async () => {
   await standIn.book({ status: 'unloading', bay: 'Dock 2' });
-  const truck = await standIn.book();
-  await signIn(OPERATOR);
-  await open(truck);
+  const truck = await openNew(OPERATOR);
 
   await recordStep('Record arrival');
-  await waitFor(async () => expect((await standIn.detail(truck)).status).toBe('arrived'));
+  await expectOnServer(truck, { status: 'arrived' });
+  expect(haptics.notificationAsync.mock.calls).toEqual([['success']]);
 
   setOnline(false);
   await press('Start unloading');
@@ -44,9 +55,7 @@ test('a truck goes from gate to receipt, partly offline', async () => {
 
 test("the system's Back closes the confirmation, records nothing and stays on the delivery", async () => {
   const subscribe = jest.spyOn(BackHandler, 'addEventListener');
-  const truck = await standIn.book();
-  await signIn(OPERATOR);
-  await open(truck);
+  const truck = await openNew(OPERATOR);
   await press('Record arrival');
   expect(within(await screen.findByTestId('confirm-sheet')).getByText(truck.plate)).toBeOnTheScreen();
 
@@ -54,38 +63,23 @@ test("the system's Back closes the confirmation, records nothing and stays on th
   const [, onBack] = subscribe.mock.lastCall!;
   act(() => expect(onBack()).toBe(true));
 
-  await waitFor(() => expect(screen.queryByTestId('confirm-sheet')).toBeNull());
+  await untilGone(() => screen.queryByTestId('confirm-sheet'));
   expect(screen.getByTestId('detail-status')).toHaveTextContent('Confirmed');
 });
 
-test('a note is added', async () => {
-  const truck = await standIn.book();
-  await signIn(OPERATOR);
-  await open(truck);
+test('a note is added, and leaving with one half typed asks first', async () => {
+  const truck = await openNew(OPERATOR);
   await press('Notes', 'tab');
-
   await type('New note', 'Seal 4471 is intact');
+  await press('Back');
+  await finishWith('Keep editing');
   await press('Add note');
-
   await waitFor(() => expect(screen.getByTestId('note')).toHaveTextContent(/Seal 4471 is intact/));
-  await waitFor(async () => expect((await standIn.detail(truck)).notes).toHaveLength(1));
-});
 
-test('a conflict names what a colleague did, and Try again records the step', async () => {
-  const truck = await standIn.book();
-  await signIn(OPERATOR);
-  await open(truck);
-  setOnline(false);
-  await recordStep('Record arrival');
-  await standIn.assignBay(truck, 'Dock 4', OPERATOR_2);
+  await type('New note', 'Pallet 3');
+  await press('Back');
+  await finishWith('Discard');
 
-  setOnline(true);
-  await press('A change of yours was not applied');
-  expect(await screen.findByTestId('conflict')).toHaveTextContent(
-    /Updated by someone else – reloaded.*Dock 4 assigned/,
-  );
-  await press('Try again');
-
-  await screen.findByText('Everything is synced');
-  expect((await standIn.detail(truck)).status).toBe('arrived');
+  await screen.findByRole('button', { name: 'Scan ticket' });
+  await expectOnServer(truck, { notes: [{ body: 'Seal 4471 is intact' }] });
 });

@@ -3,7 +3,19 @@ import { Appearance } from 'react-native';
 
 import { Root } from '@/app/root';
 
-import { MANAGER, OPERATOR, press, signIn, standIn, submitSignIn, type } from './support/app';
+import {
+  expectOnServer,
+  MANAGER,
+  openNew,
+  OPERATOR,
+  press,
+  recordStep,
+  setOnline,
+  signIn,
+  standIn,
+  submitSignIn,
+  type,
+} from './support/app';
 
 test('Sign-in refuses a wrong password', async () => {
   render(<Root />);
@@ -49,4 +61,17 @@ test('a manager picks a location, a theme, and signs out', async () => {
   await screen.findByText('Sign out?');
   await press('Sign out');
   expect(await screen.findByTestId('sign-in')).toBeOnTheScreen();
+});
+
+test('an expired session returns to Sign-in, and the unsent step syncs after it', async () => {
+  const truck = await openNew(OPERATOR);
+  setOnline(false);
+  await recordStep('Record arrival');
+  await standIn.inject({ expireSessions: true });
+
+  setOnline(true);
+  await screen.findByText(/^Your session has expired/);
+  await submitSignIn(OPERATOR);
+
+  await expectOnServer(truck, { status: 'arrived' });
 });

@@ -1,10 +1,11 @@
 import type { Schedule } from '@dock-scheduling/domain';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { Root } from '@/app/root';
 
-import { PASSWORD, StandIn } from '../../../../e2e/support/stand-in';
-import { signal } from './signal';
+import { PASSWORD, StandIn, type ScheduleSetup } from '../../../../e2e/support/stand-in';
+import { signal } from './device/signal';
 
 export * from '../../../../e2e/support/stand-in';
 
@@ -17,9 +18,14 @@ export async function layOut(testID: string) {
   fireEvent(await screen.findByTestId(testID), 'layout', PHONE_LAYOUT);
 }
 
+/** Compares a boolean, because Jest takes seconds to print an element each time that a check of it fails. */
+export function untilGone(query: () => unknown) {
+  return waitFor(() => expect(query() === null).toBe(true));
+}
+
 /** Waits out the guard against double taps, as a finger would, and presses. */
 export async function press(name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') {
-  await waitFor(() => expect(screen.queryByTestId('tap-shield', { includeHiddenElements: true })).toBeNull());
+  await untilGone(() => screen.queryByTestId('tap-shield', { includeHiddenElements: true }));
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
@@ -48,10 +54,44 @@ export async function open({ id }: Pick<Schedule, 'id'>) {
 
 export async function recordStep(label: string) {
   await press(label);
-  await press('Confirm');
-  await waitFor(() => expect(screen.queryByTestId('confirm-sheet')).toBeNull());
+  await finishWith('Confirm');
 }
 
 export function setOnline(online: boolean) {
   act(() => signal.set(online));
+}
+
+/** Presses a sheet's last button, and waits for the sheet to go. */
+export async function finishWith(name: string | RegExp, role: 'button' | 'radio' = 'button') {
+  await press(name, role);
+  await untilGone(() => screen.queryByLabelText('Close'));
+}
+
+/** As after a visit to the phone's settings, or one of Android's permission dialogs. */
+export function returnToApp() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listening = calls.filter((_, index) => results[index]!.value.remove.mock.calls.length === 0);
+  act(() => listening.forEach(([event, listener]) => event === 'change' && listener('active')));
+}
+
+export function findCamera() {
+  return screen.findByTestId('camera', { includeHiddenElements: true });
+}
+
+/** Raises an event of the native camera view. */
+export async function cameraReports(event: 'onCameraReady' | 'onBarcodeScanned' | 'onMountError', nativeEvent = {}) {
+  const { props } = await findCamera();
+  act(() => props[event]({ nativeEvent }));
+}
+
+/** Books a delivery, signs in and opens it. */
+export async function openNew(email: string, setup?: ScheduleSetup) {
+  const truck = await standIn.book(setup);
+  await signIn(email);
+  await open(truck);
+  return truck;
+}
+
+export function expectOnServer(schedule: Schedule, facts: object) {
+  return waitFor(async () => expect(await standIn.detail(schedule)).toMatchObject(facts));
 }

@@ -1,12 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native/pure';
+import axios from 'axios';
+import { Paths } from 'expo-file-system';
 
 import { engine } from '@/lib/sync/app-engine';
 import { systemTime } from '@/lib/sync/system-time';
 import { hideToast } from '@/stores/toasts';
 
 import { standIn } from './app';
-import { signal } from './signal';
+import { cameraPermission } from './device/camera';
+import { empty } from './device/files';
+import { notifications } from './device/notifications';
+import { signal } from './device/signal';
+
+// The app has made its client by now, which goes through XMLHttpRequest as on a phone. The tests' own calls do not.
+axios.defaults.adapter = 'http';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -36,7 +44,10 @@ afterAll(() => {
 });
 
 beforeEach(async () => {
+  jest.clearAllMocks();
   signal.online = true;
+  cameraPermission.reset('granted');
+  notifications.reset();
   await standIn.reset();
 });
 
@@ -44,5 +55,6 @@ afterEach(async () => {
   cleanup();
   await engine.signOut();
   await AsyncStorage.clear();
+  empty(Paths.document);
   hideToast();
 });

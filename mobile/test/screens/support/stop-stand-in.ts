@@ -1,5 +1,5 @@
-declare const stopStandIn: () => Promise<void>;
+declare const stopStandIns: () => Promise<unknown>;
 
 export default async function tearDown() {
-  await stopStandIn();
+  await stopStandIns();
 }

@@ -1,0 +1,1 @@
+export const haptics = { notificationAsync: jest.fn(async (_type: 'success' | 'warning' | 'error') => {}) };
