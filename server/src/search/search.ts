@@ -26,9 +26,12 @@ const positionSchema = z.tuple([instantField, idField, idField]);
 /** Up to this many orders of a status are looked up directly. More are dense enough to be met on the way. */
 const FEW_ORDERS = 1000;
 
-const selectOrdersIn = prepare<[status: string], { ids: string[] }>(`
-  select array(select id from purchase_orders
-    where company_id = (select app_company_id()) and status = $1 and status <> 'received' limit ${FEW_ORDERS + 1}) as ids`);
+const ORDERS_IN_STATUS = `from purchase_orders
+  where company_id = (select app_company_id()) and status = $1 and status <> 'received'`;
+
+const selectFewOrders = prepare<[status: string], { ids: string[] }>(
+  `select array(select id ${ORDERS_IN_STATUS}) as ids where not exists (select ${ORDERS_IN_STATUS} offset ${FEW_ORDERS})`,
+);
 
 /** The statement's shape fixes its plan, so planning it anew or compiling it would only cost time. */
 const keepPlan = prepare(
@@ -51,8 +54,8 @@ async function shortlistFor(tx: Transaction, { type, status }: SearchQuery): Pro
   if (status === undefined) return { shortlist: null };
   if (type !== 'orders') return byStatuses([status as Status]);
   if (status === 'open' || status === 'partial') {
-    const { ids } = (await tx.first(selectOrdersIn(status)))!;
-    if (ids.length <= FEW_ORDERS) return { shortlist: 'byOrders', orderIds: ids };
+    const few = await tx.first(selectFewOrders(status));
+    if (few) return { shortlist: 'byOrders', orderIds: few.ids };
   }
   return byStatuses(STATUSES_UNDER_ORDER[status as OrderStatus]);
 }

@@ -54,9 +54,6 @@ const IN_SCOPE = `location_id = any (${LOCATIONS}) and (
   or slot_start >= (${STARTS})[array_position(${LOCATIONS}, location_id)]
     and slot_start < (${ENDS})[array_position(${LOCATIONS}, location_id)])`;
 
-/** The same for an index scan, which can test a range of locations but not a list. They come in order of id. */
-const IN_INDEXED_SCOPE = `location_id between (${LOCATIONS})[1] and (${LOCATIONS})[cardinality(${LOCATIONS})] and ${IN_SCOPE}`;
-
 const IN_WEEK = `slot_start >= weeks.week and slot_start < weeks.week + interval '168 hours'`;
 
 function latestWeekBefore(bound: string): string {
@@ -76,7 +73,7 @@ const OF_ORDERS = `of_orders as materialized (
     lateral (select slot_start, id, location_id from schedules where id = schedule_id offset 0) s)`;
 
 function withStatus(status: string): string {
-  return `from schedules where company_id = ${COMPANY} and status = ${status} and ${IN_WEEK} and ${IN_INDEXED_SCOPE}`;
+  return `from schedules where company_id = ${COMPANY} and status = ${status} and ${IN_WEEK} and ${IN_SCOPE}`;
 }
 
 const LAST_RECEIVED = `(select slot_start ${withStatus(`'received'`)} order by slot_start desc limit 1)`;
@@ -84,9 +81,11 @@ const LAST_RECEIVED = `(select slot_start ${withStatus(`'received'`)} order by s
 /** One status at a time, because for a list of them the planner prefers an index that holds none. */
 const OF_STATUSES = `from unnest(${STATUSES}) wanted, lateral (select slot_start, id ${withStatus('wanted')} offset 0) s`;
 
+/** The index can test a range of locations but not a list, so they come in order of id. */
 function filedUnder(condition: string): string {
   return `select slot_start, schedule_id from search_keys
-    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${IN_INDEXED_SCOPE}`;
+    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${IN_SCOPE}
+      and location_id between (${LOCATIONS})[1] and (${LOCATIONS})[cardinality(${LOCATIONS})]`;
 }
 
 /** One week's schedules that may hold a match, read from indexes alone. */
@@ -95,15 +94,16 @@ function candidates({ type, hasText, shortlist }: SearchShape): string {
   if (!shortlist) return filed;
 
   const listed = shortlist === 'byOrders' ? `from of_orders where ${IN_WEEK} and ${IN_SCOPE}` : OF_STATUSES;
-  // "is true" keeps the list from becoming a join, so that it is read only in a week where the text matches.
+  const withReceived = shortlist === 'byStatusOrReceived';
+  if (!hasText && !withReceived) return `select slot_start, id ${listed}`;
+
+  const isFew = `not exists (select from keys offset ${FEW_KEYS})`;
+  const weekMayMatch = [...(withReceived ? [isFew, `${LAST_RECEIVED} is not null`] : []), `exists (select ${listed})`];
+  // "is true" keeps the list from becoming a join, so that it is read only when it is needed.
   const isListed = `(schedule_id in (select id ${listed})) is true`;
-  if (shortlist === 'byStatusOrReceived') {
-    return `select * from (${filed} offset 0) keys
-      where (${LAST_RECEIVED} is not null or exists (select ${listed})) and (slot_start <= ${LAST_RECEIVED} or ${isListed})`;
-  }
-  if (!hasText) return `select slot_start, id ${listed}`;
+  const keyMayMatch = [isFew, ...(withReceived ? [`slot_start <= ${LAST_RECEIVED}`] : []), isListed];
   return `with keys as materialized (${filed})
-    select * from keys where exists (select ${listed}) and (not exists (select from keys offset ${FEW_KEYS}) or ${isListed})`;
+    select * from keys where (${weekMayMatch.join(' or ')}) and (${keyMayMatch.join(' or ')})`;
 }
 
 /** An order or invoice is found by its own number, or through a schedule, but not by a sibling's number. */
