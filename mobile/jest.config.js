@@ -28,7 +28,7 @@ const project = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/test/screens/support/no-styles.ts',
+    '\\.css$': '<rootDir>/test/screens/support/native-styles.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@gorhom/bottom-sheet$': require.resolve('@gorhom/bottom-sheet/src/index.ts'),
     // Node's build, which can also reach the stand-in without XMLHttpRequest.
@@ -38,8 +38,8 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/test/screens/support/start-stand-in.ts',
-  globalTeardown: '<rootDir>/test/screens/support/stop-stand-in.ts',
+  globalSetup: '<rootDir>/test/screens/support/before-run.ts',
+  globalTeardown: '<rootDir>/test/screens/support/after-run.ts',
   maxWorkers: 3,
   testTimeout: 120_000,
 };

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
 import { Root } from '@/app/root';
+import { PALETTES } from '@/constants/palette';
 
 import {
   expectOnServer,
@@ -54,7 +55,9 @@ test('a manager picks a location, a theme, and signs out', async () => {
   expect(await screen.findByRole('button', { name: 'Location: South DC' })).toBeOnTheScreen();
 
   await press('Settings', 'tab');
+  expect(screen.getByText('Acme Manager')).toHaveStyle({ color: PALETTES.light.ink });
   await press('Dark', 'radio');
+  expect(screen.getByText('Acme Manager')).toHaveStyle({ color: PALETTES.dark.ink });
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 
   await press('Sign out');

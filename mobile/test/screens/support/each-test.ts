@@ -4,7 +4,6 @@ import axios from 'axios';
 import { Paths } from 'expo-file-system';
 
 import { engine } from '@/lib/sync/app-engine';
-import { systemTime } from '@/lib/sync/system-time';
 import { hideToast } from '@/stores/toasts';
 
 import { standIn } from './app';
@@ -30,17 +29,18 @@ console.warn = (...parts: unknown[]) => {
   if (!String(parts[0]).includes('scrollable node handle')) logWarning(...parts);
 };
 
-// The engine lives as long as the app does, so its timers would fire after Jest has torn the environment down.
-const startTimer = systemTime.after;
-const cancels: (() => void)[] = [];
-systemTime.after = (ms, task) => {
-  const cancel = startTimer(ms, task);
-  cancels.push(cancel);
-  return cancel;
+// The engine and the charts leave timers running, which would fire during the worker's next file.
+const startTimer = setTimeout;
+const timers: NodeJS.Timeout[] = [];
+let hasEnded = false;
+globalThis.setTimeout = (task, ...rest) => {
+  const timer = startTimer(hasEnded ? () => {} : task, ...rest);
+  timers.push(timer);
+  return timer;
 };
 afterAll(() => {
-  systemTime.after = () => () => undefined;
-  cancels.forEach((cancel) => cancel());
+  hasEnded = true;
+  timers.forEach(clearTimeout);
 });
 
 beforeEach(async () => {
