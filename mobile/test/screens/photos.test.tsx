@@ -67,6 +67,8 @@ test('a photo taken offline outlives the cache and the session, and is stored on
   fireEvent.press(await screen.findByTestId('attachment'));
   await screen.findByTestId('photo');
   // The image view downloads the photo itself, with what it is given.
+  fireEvent(await screen.findByLabelText('Lacre nº 4471'), 'error', { nativeEvent: { error: 'timeout' } });
+  await press('Try again');
   const { uri, headers } = await sourceOf('Lacre nº 4471');
   const { data } = await axios.get(uri, { headers, responseType: 'arraybuffer', proxy: false });
   expect(JPEG.equals(data)).toBe(true);
