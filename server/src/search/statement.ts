@@ -54,6 +54,9 @@ const IN_SCOPE = `location_id = any (${LOCATIONS}) and (
   or slot_start >= (${STARTS})[array_position(${LOCATIONS}, location_id)]
     and slot_start < (${ENDS})[array_position(${LOCATIONS}, location_id)])`;
 
+/** Locations come in order of id. For a single one, this rules out the rest far more cheaply than a list does. */
+const AMONG_LOCATIONS = `location_id between (select (${LOCATIONS})[1]) and (select (${LOCATIONS})[cardinality(${LOCATIONS})])`;
+
 const IN_WEEK = `slot_start >= weeks.week and slot_start < weeks.week + interval '168 hours'`;
 
 function latestWeekBefore(bound: string): string {
@@ -78,14 +81,13 @@ function withStatus(status: string): string {
 
 const LAST_RECEIVED = `(select slot_start ${withStatus(`'received'`)} order by slot_start desc limit 1)`;
 
-/** One status at a time, because for a list of them the planner prefers an index that holds none. */
-const OF_STATUSES = `from unnest(${STATUSES}) wanted, lateral (select slot_start, id ${withStatus('wanted')} offset 0) s`;
+/** A list of statuses, or a bare range of locations, would make the planner prefer an index that holds no status. */
+const OF_STATUSES = `from unnest(${STATUSES}) wanted,
+  lateral (select slot_start, id ${withStatus('wanted')} and (${AMONG_LOCATIONS}) is true offset 0) s`;
 
-/** The index can test a range of locations but not a list, so they come in order of id. */
 function filedUnder(condition: string): string {
   return `select slot_start, schedule_id from search_keys
-    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${IN_SCOPE}
-      and location_id between (${LOCATIONS})[1] and (${LOCATIONS})[cardinality(${LOCATIONS})]`;
+    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${AMONG_LOCATIONS} and ${IN_SCOPE}`;
 }
 
 /** One week's schedules that may hold a match, read from indexes alone. */
