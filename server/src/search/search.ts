@@ -17,7 +17,7 @@ import type { Transaction } from '../db/transaction';
 import { pageJson, readCursor } from '../http/paging';
 import type { Services } from '../services';
 import { locationsInScope, spanColumns } from '../sites/locations';
-import { searchStatement, type Position, type SearchShape } from './statement';
+import { searchStatement, type Extremes, type Position, type SearchShape } from './statement';
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 const TOP: Position = ['infinity', NO_ID, NO_ID];
@@ -60,6 +60,12 @@ async function shortlistFor(tx: Transaction, { type, status }: SearchQuery): Pro
   return byStatuses(STATUSES_UNDER_ORDER[status as OrderStatus]);
 }
 
+/** Ids and instants sort as text just as they do in the database. */
+function extremes(values: readonly string[]): Extremes {
+  const sorted = [...values].sort();
+  return [sorted[0] ?? null, sorted.at(-1) ?? null];
+}
+
 /** Gives the page as JSON text. */
 export function search({ database }: Services, identity: Identity, query: SearchQuery): Promise<string> {
   const { type, from, to, status = null, q = '', limit } = query;
@@ -71,13 +77,15 @@ export function search({ database }: Services, identity: Identity, query: Search
       locationsInScope(tx, query.locationId),
       shortlistFor(tx, query),
     ]);
-    locations.sort((a, b) => (a.id < b.id ? -1 : 1));
     const spans = spanColumns(locations, (timezone) => ({
       start: from ? spanOfDays(from, from, timezone).start : '-infinity',
       end: to ? spanOfDays(to, to, timezone).end : 'infinity',
     }));
     const statement = searchStatement({ type, hasText: q !== '', shortlist }, [
       ...spans,
+      ...extremes(spans[0]),
+      ...extremes(spans[1]),
+      ...extremes(spans[2]),
       ...after,
       caller.companyId,
       limit + 1,

@@ -15,8 +15,14 @@ export interface SearchShape {
 
 export type Position = [slotStart: Instant, scheduleId: string, recordId: string];
 
+/** The least and the greatest of a list. */
+export type Extremes = [least: string | null, greatest: string | null];
+
 export type SearchValues = [
   ...SpanColumns,
+  ...ofLocationIds: Extremes,
+  ...ofStarts: Extremes,
+  ...ofEnds: Extremes,
   ...Position,
   companyId: string,
   limit: number,
@@ -27,14 +33,17 @@ export type SearchValues = [
   shortlistedStatuses: readonly Status[],
 ];
 
-const PARAMETERS = 'uuid[] timestamptz[] timestamptz[] timestamptz uuid uuid uuid int text text text uuid[] text[]'
-  .split(' ')
+const PARAMETERS = `uuid[] timestamptz[] timestamptz[] uuid uuid timestamptz timestamptz timestamptz timestamptz
+  timestamptz uuid uuid uuid int text text text uuid[] text[]`
+  .split(/\s+/)
   .map((type, index) => `$${index + 1}::${type}`);
-const [LOCATIONS, STARTS, ENDS, AFTER_SLOT, AFTER_SCHEDULE, AFTER_RECORD] = PARAMETERS;
-const [COMPANY, LIMIT, STATUS, CODE, PLATE, ORDERS, STATUSES] = PARAMETERS.slice(6);
+const [LOCATIONS, STARTS, ENDS, FIRST_LOCATION, LAST_LOCATION, FIRST_START, LAST_START, FIRST_END, LAST_END] =
+  PARAMETERS;
+const [AFTER_SLOT, AFTER_SCHEDULE, AFTER_RECORD, COMPANY, LIMIT, STATUS, CODE, PLATE, ORDERS, STATUSES] =
+  PARAMETERS.slice(9);
 
 /** Up to this many matches in a week are quicker to look up than the week's list is to read. */
-const FEW_KEYS = 4;
+const FEW_KEYS = 16;
 
 const OWN_KIND: Record<SearchType, string> = { schedules: 'ticket', orders: 'order', invoices: 'invoice' };
 
@@ -50,23 +59,24 @@ const TEXT_MATCHES = ['plate', ...Object.values(OWN_KIND)].map(
 
 /** For a row with `location_id` and `slot_start`. Only at the ends of the range does a location's own day matter. */
 const IN_SCOPE = `location_id = any (${LOCATIONS}) and (
-  slot_start >= (select max(first) from unnest(${STARTS}) first) and slot_start < (select min(next) from unnest(${ENDS}) next)
+  slot_start >= ${LAST_START} and slot_start < ${FIRST_END}
   or slot_start >= (${STARTS})[array_position(${LOCATIONS}, location_id)]
     and slot_start < (${ENDS})[array_position(${LOCATIONS}, location_id)])`;
 
-/** Locations come in order of id. For a single one, this rules out the rest far more cheaply than a list does. */
-const AMONG_LOCATIONS = `location_id between (select (${LOCATIONS})[1]) and (select (${LOCATIONS})[cardinality(${LOCATIONS})])`;
+/** For a single location, this rules out the others far more cheaply than the list does. */
+const AMONG_LOCATIONS = `location_id between ${FIRST_LOCATION} and ${LAST_LOCATION}`;
 
-const IN_WEEK = `slot_start >= weeks.week and slot_start < weeks.week + interval '168 hours'`;
+/** Without the sub-select, the embedded database does not end an index scan at the week's end. */
+const IN_WEEK = `slot_start >= weeks.week and slot_start < (select weeks.week + interval '168 hours')`;
 
 function latestWeekBefore(bound: string): string {
   return `(select week from search_keys where company_id = ${COMPANY} and week < ${bound}
-    and week > (select min(first) - interval '168 hours' from unnest(${STARTS}) first) order by week desc limit 1)`;
+    and week > (select ${FIRST_START} - interval '168 hours') order by week desc limit 1)`;
 }
 
 /** The weeks that hold schedules, newest first, from where the page starts. */
 const WEEKS = `weeks (week) as (
-  select ${latestWeekBefore(`least(${AFTER_SLOT} + interval '1 ms', (select max(next) from unnest(${ENDS}) next))`)}
+  select ${latestWeekBefore(`least(${AFTER_SLOT} + interval '1 ms', ${LAST_END})`)}
   union all
   select ${latestWeekBefore('weeks.week')} from weeks where week is not null)`;
 
@@ -101,11 +111,13 @@ function candidates({ type, hasText, shortlist }: SearchShape): string {
 
   const isFew = `not exists (select from keys offset ${FEW_KEYS})`;
   const weekMayMatch = [...(withReceived ? [isFew, `${LAST_RECEIVED} is not null`] : []), `exists (select ${listed})`];
+  const lookedUp =
+    shortlist === 'byStatus' ? `(select status from schedules where id = schedule_id) = any (${STATUSES})` : 'true';
   // "is true" keeps the list from becoming a join, so that it is read only when it is needed.
   const isListed = `(schedule_id in (select id ${listed})) is true`;
-  const keyMayMatch = [isFew, ...(withReceived ? [`slot_start <= ${LAST_RECEIVED}`] : []), isListed];
+  const ofMany = withReceived ? `slot_start <= ${LAST_RECEIVED} or ${isListed}` : isListed;
   return `with keys as materialized (${filed})
-    select * from keys where (${weekMayMatch.join(' or ')}) and (${keyMayMatch.join(' or ')})`;
+    select * from keys where (${weekMayMatch.join(' or ')}) and case when ${isFew} then ${lookedUp} else ${ofMany} end`;
 }
 
 /** An order or invoice is found by its own number, or through a schedule, but not by a sibling's number. */
