@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { OPERATOR } from '../support/stand-in';
-import { audit, LOOKS } from './support/audit';
+import { audit, inLooks, LOOKS } from './support/audit';
 import { chromiumWith, filmBarcode } from './support/camera';
 import { expect, test as base } from './support/fixtures';
 
@@ -63,22 +63,18 @@ test("a hardware scanner's prefix is dropped, its ticket opens once, and its ext
   expect((await standIn.detail(truck)).status).toBe('confirmed');
 });
 
-for (const look of LOOKS) {
-  test.describe(`contrast and labels, ${look.name}`, () => {
-    test.use(look.use);
-
-    test('the Scanner and the camera, running', async ({ phone, standIn, film }) => {
-      await filmBarcode(film, 'UNKNOWN', 'QRCode');
-      await standIn.book({ ticketCode: 'ABC123' });
-      await phone.signIn(OPERATOR);
-      await phone.tap('Scan ticket');
-      await expect(phone.text('Ticket not found at this location')).toBeVisible();
-      await audit(phone, `scanner.${look.name}`);
-      await phone.page.keyboard.type('ABC123\n');
-      await phone.openTab('Attachments');
-      await phone.tap('Camera');
-      await expect(phone.page.locator('video')).toHaveJSProperty('readyState', 4);
-      await audit(phone, `camera.${look.name}`);
-    });
+inLooks(LOOKS, () => {
+  test('the Scanner and the camera, running', async ({ phone, standIn, film }) => {
+    await filmBarcode(film, 'UNKNOWN', 'QRCode');
+    await standIn.book({ ticketCode: 'ABC123' });
+    await phone.signIn(OPERATOR);
+    await phone.tap('Scan ticket');
+    await expect(phone.text('Ticket not found at this location')).toBeVisible();
+    await audit(phone, 'scanner');
+    await phone.page.keyboard.type('ABC123\n');
+    await phone.openTab('Attachments');
+    await phone.tap('Camera');
+    await expect(phone.page.locator('video')).toHaveJSProperty('readyState', 4);
+    await audit(phone, 'camera');
   });
-}
+});

@@ -40,9 +40,10 @@ export class Phone {
     await this.page.evaluate("window.dispatchEvent(new Event('offline'))");
   }
 
-  async goOnline(): Promise<void> {
+  /** A socket that connects makes the app read everything once more, at a moment that a test cannot foresee. */
+  async goOnline({ withSocket = true } = {}): Promise<void> {
     this.apiReachable = true;
-    this.socketReachable = true;
+    this.socketReachable = withSocket;
     await this.page.evaluate("window.dispatchEvent(new Event('online'))");
   }
 
@@ -80,6 +81,10 @@ export class Phone {
 
   get sheet(): Locator {
     return this.page.getByRole('dialog');
+  }
+
+  get loading(): Locator {
+    return this.page.getByRole('progressbar', { name: 'Loading' });
   }
 
   get toast(): Locator {

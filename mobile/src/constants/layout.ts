@@ -1,6 +1,8 @@
 export const GUTTER = 20;
 export const CONTENT_WIDTH = 576;
 export const TAB_BAR_HEIGHT = 68;
+/** Below this height, decoration and padding give way so that a screen's action stays in view. */
+export const SHORT_WINDOW = 700;
 
 /** Centres content and keeps it readable on wide screens. */
 export const COLUMN = {

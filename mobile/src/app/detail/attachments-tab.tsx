@@ -2,6 +2,7 @@ import { LIMITS, may } from '@dock-scheduling/domain';
 import type { ReactNode } from 'react';
 
 import { DetailFallback } from '@/components/detail/detail-fallback';
+import { OutdatedDetailBanner } from '@/components/detail/outdated-detail-banner';
 import { ScrollBody } from '@/components/kit/screen';
 import { EmptyState } from '@/components/kit/states';
 import { AttachmentRow, QueuedPhotoRow } from '@/components/photos/photo-rows';
@@ -15,7 +16,8 @@ import { t } from '@/lib/text';
 
 export function AttachmentsTab({ route }: RecordScreenProps): ReactNode {
   const { id } = route.params;
-  const { row, detail, state, refresh } = useScheduleDetail(id);
+  const view = useScheduleDetail(id);
+  const { row, detail, state, refresh } = view;
   const { role } = useUser();
   const timezone = useTimezone(row?.schedule.locationId);
   const uploaded = [...(detail?.attachments ?? [])].reverse();
@@ -26,6 +28,7 @@ export function AttachmentsTab({ route }: RecordScreenProps): ReactNode {
 
   return (
     <ScrollBody>
+      <OutdatedDetailBanner view={view} />
       {may(role, 'receive') && <PhotoSources scheduleId={id} full={total >= LIMITS.photosPerSchedule} />}
       {queued.map((photo) => (
         <QueuedPhotoRow key={photo.key} photo={photo} />

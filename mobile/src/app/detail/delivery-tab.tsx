@@ -14,12 +14,13 @@ import { useUser } from '@/hooks/session/use-user';
 import { t } from '@/lib/text';
 
 export function DeliveryTab({ route }: RecordScreenProps): ReactNode {
-  const { row, detail } = useScheduleDetail(route.params.id);
+  const view = useScheduleDetail(route.params.id);
+  const { row, detail } = view;
   const { role } = useUser();
   if (!row) return null;
   return (
     <ScrollBody>
-      <DetailBanners row={row} detail={detail} />
+      <DetailBanners {...view} row={row} />
       <StatusCard row={row} />
       <DeliveryFacts schedule={row.schedule} taxId={detail?.supplier.taxId} />
       {detail && detail.orders.length > 0 && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DetailFallback } from '@/components/detail/detail-fallback';
+import { OutdatedDetailBanner } from '@/components/detail/outdated-detail-banner';
 import { Card } from '@/components/kit/card';
 import { ScrollBody } from '@/components/kit/screen';
 import { Timeline } from '@/components/schedule/timeline';
@@ -11,7 +12,8 @@ import { useTimezone } from '@/hooks/use-timezone';
 import { lineOfChange, lineOfEvent } from '@/lib/history-lines';
 
 export function HistoryTab({ route }: RecordScreenProps): ReactNode {
-  const { row, detail, state, pending, refresh } = useScheduleDetail(route.params.id);
+  const view = useScheduleDetail(route.params.id);
+  const { row, detail, state, pending, refresh } = view;
   const user = useUser();
   const timezone = useTimezone(row?.schedule.locationId);
   const lines = [
@@ -20,6 +22,7 @@ export function HistoryTab({ route }: RecordScreenProps): ReactNode {
   ];
   return (
     <ScrollBody>
+      <OutdatedDetailBanner view={view} />
       {lines.length > 0 && (
         <Card>
           <Timeline lines={lines} timezone={timezone} />

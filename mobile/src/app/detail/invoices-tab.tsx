@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DetailFallback } from '@/components/detail/detail-fallback';
+import { OutdatedDetailBanner } from '@/components/detail/outdated-detail-banner';
 import { ScrollBody } from '@/components/kit/screen';
 import { EmptyState } from '@/components/kit/states';
 import { InvoiceRow } from '@/components/records/invoice-row';
@@ -9,9 +10,11 @@ import { useScheduleDetail } from '@/hooks/schedules/use-schedule-detail';
 import { t } from '@/lib/text';
 
 export function InvoicesTab({ route }: RecordScreenProps): ReactNode {
-  const { detail, state, refresh } = useScheduleDetail(route.params.id);
+  const view = useScheduleDetail(route.params.id);
+  const { detail, state, refresh } = view;
   return (
     <ScrollBody>
+      <OutdatedDetailBanner view={view} />
       {!detail && <DetailFallback state={state} refresh={refresh} />}
       {detail?.invoices.map((invoice) => (
         <InvoiceRow key={invoice.id} invoice={invoice} />

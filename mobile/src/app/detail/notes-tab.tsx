@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { DetailFallback } from '@/components/detail/detail-fallback';
 import { NoteCard } from '@/components/detail/note-card';
 import { NoteForm } from '@/components/detail/note-form';
+import { OutdatedDetailBanner } from '@/components/detail/outdated-detail-banner';
 import { ScrollBody } from '@/components/kit/screen';
 import { EmptyState } from '@/components/kit/states';
 import type { RecordScreenProps } from '@/constants/routes';
@@ -15,7 +16,8 @@ import { t } from '@/lib/text';
 
 export function NotesTab({ route }: RecordScreenProps): ReactNode {
   const { id } = route.params;
-  const { row, detail, state, pending, refresh } = useScheduleDetail(id);
+  const view = useScheduleDetail(id);
+  const { row, detail, state, pending, refresh } = view;
   const user = useUser();
   const timezone = useTimezone(row?.schedule.locationId);
 
@@ -33,6 +35,7 @@ export function NotesTab({ route }: RecordScreenProps): ReactNode {
 
   return (
     <ScrollBody>
+      <OutdatedDetailBanner view={view} />
       {may(user.role, 'receive') && <NoteForm scheduleId={id} />}
       {newestFirst.map((note) => (
         <NoteCard

@@ -33,7 +33,7 @@ export function BaysScreen({ route }: RecordScreenProps): ReactNode {
     <Screen>
       <BackHeader title={t('admin.bays')} subtitle={location?.name} />
       <ScrollBody>
-        <ConnectionNote />
+        {state === 'ready' && <ConnectionNote />}
         {kinds.map((kind) => (
           <Section key={kind} caption={t(`bays.${kind}`)}>
             {bays

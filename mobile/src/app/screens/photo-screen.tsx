@@ -25,7 +25,9 @@ export function PhotoScreen({ route }: { route: { params: StackRoutes['Photo'] }
       <BackHeader title={t('photos.untitled')} />
       <ScrollBody>
         {failed ? (
-          <Failure onRetry={retry} />
+          <View className="grow justify-center">
+            <Failure onRetry={retry} />
+          </View>
         ) : (
           <View className="-mx-5 min-h-72 grow justify-center bg-night">
             {!loaded && <ActivityIndicator aria-label={t('common.loading')} color={palette['on-night']} />}

@@ -39,7 +39,7 @@ export function ConfirmStepSheet({ seen, step, onClose }: ConfirmStepSheetProps)
             {seen.schedule.plate}
           </Text>
         </View>
-        <Text variant="title" align="center">
+        <Text variant="title" align="center" numberOfLines={3}>
           {seen.schedule.supplierName}
         </Text>
       </View>

@@ -77,7 +77,7 @@ export function ListCard({
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="strong" className="shrink">
+            <Text variant="strong" className="min-w-0 shrink">
               {title}
             </Text>
             {pill}

@@ -18,33 +18,64 @@ interface ChoicesProps<T> {
   onChange: (value: T) => void;
 }
 
-export function Segments<T>({ label, options, value, onChange }: ChoicesProps<T>): ReactNode {
+interface RadioGroupProps<T> extends ChoicesProps<T> {
+  className: string;
+  optionClassName: string;
+  renderOption: (label: string, chosen: boolean) => ReactNode;
+}
+
+function RadioGroup<T>(props: RadioGroupProps<T>): ReactNode {
+  const { label, options, value, onChange, className, optionClassName, renderOption } = props;
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-line">
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Pressable
-            key={option.label}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            className="min-h-12 flex-auto p-1 active:opacity-70"
-          >
-            <View className={`grow justify-center rounded-lg px-2 ${chosen ? 'bg-thumb' : 'bg-transparent'}`}>
-              <Text variant="label" align="center" color={chosen ? 'ink' : 'muted'} maxFontSizeMultiplier={1.4}>
-                {option.label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} className={`flex-row ${className}`}>
+      {options.map((option) => (
+        <Pressable
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          className={`min-h-12 active:opacity-70 ${optionClassName}`}
+        >
+          {renderOption(option.label, option.value === value)}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+function renderSegment(label: string, chosen: boolean): ReactNode {
+  return (
+    <View className={`grow justify-center rounded-lg px-2 ${chosen ? 'bg-thumb' : 'bg-transparent'}`}>
+      <Text variant="label" align="center" color={chosen ? 'ink' : 'muted'} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function Segments<T>(props: ChoicesProps<T>): ReactNode {
+  return (
+    <RadioGroup
+      {...props}
+      className="rounded-xl bg-line"
+      optionClassName="flex-auto p-1"
+      renderOption={renderSegment}
+    />
+  );
+}
+
+function renderPill(label: string, chosen: boolean): ReactNode {
+  return (
+    <View className={`rounded-full border px-4 py-2 ${chosen ? 'border-accent bg-accent' : 'border-line bg-card'}`}>
+      <Text variant="label" color={chosen ? 'on-accent' : 'ink'}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 /** Scrolls sideways, out through the gutter of the column that it stands in. */
-export function FilterPills<T>({ label, options, value, onChange }: ChoicesProps<T>): ReactNode {
+export function FilterPills<T>(props: ChoicesProps<T>): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -52,28 +83,7 @@ export function FilterPills<T>({ label, options, value, onChange }: ChoicesProps
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -GUTTER, flexGrow: 0 }}
     >
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-5">
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Pressable
-              key={option.label}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              className="min-h-12 justify-center active:opacity-70"
-            >
-              <View
-                className={`rounded-full border px-4 py-2 ${chosen ? 'border-accent bg-accent' : 'border-line bg-card'}`}
-              >
-                <Text variant="label" color={chosen ? 'on-accent' : 'ink'}>
-                  {option.label}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
-      </View>
+      <RadioGroup {...props} className="gap-2 px-5" optionClassName="justify-center" renderOption={renderPill} />
     </ScrollView>
   );
 }

@@ -19,7 +19,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     return (
       <View className="flex-1 justify-center bg-page">
         <EmptyState icon="alert" tone="red" title={t('common.crashTitle')} hint={t('common.crashHint')}>
-          <Button label={t('common.tryAgain')} onPress={() => this.setState({ crashed: false })} />
+          <Button icon="refresh" label={t('common.tryAgain')} onPress={() => this.setState({ crashed: false })} />
         </EmptyState>
       </View>
     );

@@ -88,7 +88,7 @@ function SheetSurface({ title, onClose, unsaved = false, children, testID }: She
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3" style={[COLUMN, { paddingBottom: insets.bottom + GUTTER }]}>
             <View className="-me-3 flex-row items-center gap-2">
-              <Text role="heading" variant="title" className="flex-1">
+              <Text role="heading" variant="title" className="min-w-0 flex-1 py-2">
                 {asking ? t('common.discardTitle') : title}
               </Text>
               <IconButton bare icon="close" label={t('common.close')} onPress={requestClose} />

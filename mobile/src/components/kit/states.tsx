@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import type { IconName } from '@/constants/icons';
+import { SHORT_WINDOW } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
 import { t } from '@/lib/text';
 
@@ -42,8 +43,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone = 'grey', title, hint, children }: EmptyStateProps): ReactNode {
+  const roomy = useWindowDimensions().height >= SHORT_WINDOW;
   return (
-    <View className="items-center gap-4 px-4 py-12">
+    <View className={`items-center px-4 ${roomy ? 'gap-4 py-12' : 'gap-3 py-4'}`}>
       <IconTile round icon={icon} tone={tone} size={64} />
       <View className="max-w-80 gap-1">
         <Text variant="heading" align="center">
@@ -66,7 +68,7 @@ function RetryButton({ onRetry }: { onRetry: () => void }): ReactNode {
 
 export function FailedState({ message, onRetry }: { message?: string; onRetry: () => void }): ReactNode {
   return (
-    <EmptyState icon="alert" tone="red" title={t('common.failedTitle')} hint={message}>
+    <EmptyState icon="alert" tone="red" title={t('common.failedTitle')} hint={message ?? t('common.failedHint')}>
       <RetryButton onRetry={onRetry} />
     </EmptyState>
   );

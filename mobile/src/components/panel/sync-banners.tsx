@@ -9,18 +9,21 @@ import { COLUMN } from '@/constants/layout';
 import { useQueueCounts } from '@/hooks/queue/use-queue-counts';
 import { useConnection } from '@/hooks/sync/use-connection';
 import { useLasting } from '@/hooks/use-lasting';
+import { useBoardStore } from '@/stores/board-store';
 
 /** Stays above the list: the connection, and the count of changes that are not on the server. */
 export function SyncBanners(): ReactNode {
   const navigation = useNavigation();
   const { offline } = useConnection();
+  // Until the list has loaded, it says why itself, and tells a failing server from a lost signal.
+  const showsOffline = useBoardStore(({ isLoaded }) => isLoaded) && offline;
   const { waiting, conflicts } = useQueueCounts();
   const slow = useLasting(waiting > 0);
   const showsQueue = conflicts > 0 || slow || (offline && waiting > 0);
-  if (!offline && !showsQueue) return null;
+  if (!showsOffline && !showsQueue) return null;
   return (
     <View className="gap-2 pb-2" style={COLUMN}>
-      <OfflineBanner />
+      {showsOffline && <OfflineBanner />}
       {showsQueue && (
         <Banner
           testID="queue-banner"

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/kit/text';
-import { COLUMN } from '@/constants/layout';
+import { COLUMN, SHORT_WINDOW } from '@/constants/layout';
 import { MARK } from '@/constants/mark';
 import { PALETTES } from '@/constants/palette';
 import { t } from '@/lib/text';
@@ -12,8 +12,6 @@ import { t } from '@/lib/text';
 const { accent, card, fill, night } = PALETTES.dark;
 
 const FULL_HEIGHT = 320;
-/** Below this there is no room for the drawing. */
-const SHORT_WINDOW = 700;
 
 const DOOR_PITCH = 124;
 const DOORS = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];

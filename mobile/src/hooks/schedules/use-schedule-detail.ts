@@ -19,6 +19,8 @@ export interface ScheduleDetailView {
   /** The server's last copy. */
   detail: ScheduleDetail | undefined;
   state: 'loading' | 'ready' | 'offline' | 'failed' | 'notFound';
+  /** The server answered the last read with an error, and no other is under way. */
+  readFailed: boolean;
   /** The user's own changes that `detail` does not have yet, oldest first. */
   pending: readonly PendingChange[];
   refresh: () => Promise<void>;
@@ -63,5 +65,7 @@ export function useScheduleDetail(id: string): ScheduleDetailView {
     await refetch();
   }, [refetch]);
 
-  return { row, detail, state: detail ? 'ready' : stateWithoutDetail(error, isFetching, offline), pending, refresh };
+  const state = detail ? 'ready' : stateWithoutDetail(error, isFetching, offline);
+  const readFailed = error !== null && !isNoAnswer(error) && !isFetching;
+  return { row, detail, state, readFailed, pending, refresh };
 }
