@@ -22,6 +22,8 @@ export function CameraScreen({ route }: RecordScreenProps): ReactNode {
   const access = useCameraAccess();
   const camera = useRef<CameraView>(null);
   const [running, setRunning] = useState(false);
+  // After a failure the camera starts anew, and a picture asked for before that never comes.
+  if (running && access.state !== 'ready') setRunning(false);
   const shot = useMutation({
     mutationFn: async () => camera.current?.takePictureAsync({ quality: PHOTO_QUALITY, imageType: 'jpg' }),
     onError: () => showToast('error', t('photos.notTaken')),

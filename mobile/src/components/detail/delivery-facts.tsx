@@ -10,6 +10,7 @@ import { t } from '@/lib/text';
 export function DeliveryFacts({ schedule, taxId }: { schedule: Schedule; taxId: string | undefined }): ReactNode {
   const location = useLocation(schedule.locationId);
   const timezone = useTimezone(schedule.locationId);
+  const { slotStart, slotEnd } = schedule;
   return (
     <>
       <Card caption={t('delivery.load')}>
@@ -20,7 +21,7 @@ export function DeliveryFacts({ schedule, taxId }: { schedule: Schedule; taxId: 
         <FactRow label={t('delivery.weight')} value={formatWeight(schedule.weightKg)} />
       </Card>
       <Card caption={t('delivery.appointment')}>
-        <FactRow label={t('delivery.slot')} value={formatSlot(schedule, timezone)} />
+        <FactRow label={t('delivery.slot')} value={formatSlot({ slotStart, slotEnd }, timezone)} />
         {location && <FactRow label={t('delivery.location')} value={location.name} />}
         <FactRow label={t('delivery.ticket')} value={schedule.ticketCode} />
         <FactRow label={t('delivery.supplier')} value={schedule.supplierName} />

@@ -41,7 +41,7 @@ function itemsOf(groups: Panel['groups']): Item[] {
 
 /** Each row subscribes to its own schedule, so a change to one redraws no other. */
 const PanelRow = memo(function PanelRow({ id, carriedOver }: { id: string; carriedOver: boolean }): ReactNode {
-  const row = useScheduleRow(id);
+  const row = useLastSeen(useScheduleRow(id), id);
   const { selectedId } = useLocations();
   const openSchedule = useOpenSchedule();
   if (!row) return null;

@@ -8,6 +8,7 @@ import { summarizeQueue } from '@/components/queue/queue-summary';
 import { COLUMN } from '@/constants/layout';
 import { useQueueCounts } from '@/hooks/queue/use-queue-counts';
 import { useConnection } from '@/hooks/sync/use-connection';
+import { useLastSeen } from '@/hooks/use-last-seen';
 import { useLasting } from '@/hooks/use-lasting';
 import { useBoardStore } from '@/stores/board-store';
 
@@ -17,7 +18,9 @@ export function SyncBanners(): ReactNode {
   const { offline } = useConnection();
   // Until the list has loaded, it says why itself, and tells a failing server from a lost signal.
   const showsOffline = useBoardStore(({ isLoaded }) => isLoaded) && offline;
-  const { waiting, conflicts } = useQueueCounts();
+  const counts = useQueueCounts();
+  const waiting = useLastSeen(counts.waiting);
+  const { conflicts } = counts;
   const slow = useLasting(waiting > 0);
   const showsQueue = conflicts > 0 || slow || (offline && waiting > 0);
   if (!showsOffline && !showsQueue) return null;

@@ -20,17 +20,25 @@ type Source = Pick<ScheduleCache, 'schedules' | 'bays'>;
 
 /** The yard as it will be once the pending changes are in, worked out by the rules that the server runs. */
 export class Projection {
-  private readonly moved = new Map<string, Schedule>();
-  private readonly onSite = new Map<string, Schedule>();
-
-  constructor(
+  private constructor(
     private readonly source: Source,
-    pending: readonly OutboxItem[],
-  ) {
-    for (const schedule of source.schedules.values()) {
-      if (isOnSite(schedule.status)) this.onSite.set(schedule.id, schedule);
-    }
-    for (const item of pending) this.apply(item);
+    private readonly moved: Map<string, Schedule>,
+    private readonly onSite: Map<string, Schedule>,
+  ) {}
+
+  /** The yard as the server last told it. */
+  static of(source: Source): Projection {
+    return new Projection(
+      source,
+      new Map(),
+      new Map([...source.schedules].filter(([, { status }]) => isOnSite(status))),
+    );
+  }
+
+  with(changes: readonly OutboxItem[]): Projection {
+    const next = new Projection(this.source, new Map(this.moved), new Map(this.onSite));
+    for (const item of changes) next.apply(item);
+    return next;
   }
 
   schedule(id: string): Schedule | undefined {

@@ -1,7 +1,7 @@
 import { nextStep, noteBodyField, type Base, type Instant, type Schedule } from '@dock-scheduling/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { Projection } from '../cache/projection';
+import type { Projector } from '../cache/projector';
 import type { ScheduleCache } from '../cache/schedule-cache';
 import { ApiError } from '../http/api-error';
 import { createSerial } from '../sync/serial';
@@ -20,6 +20,7 @@ type YardDraft = Exclude<QueuedChange, { action: 'notes' }>;
 export interface RecorderParts {
   outbox: Outbox;
   cache: ScheduleCache;
+  projector: Projector;
   clock: ServerClock;
   loadDetail: (scheduleId: string) => Promise<void>;
 }
@@ -36,7 +37,7 @@ export class Recorder {
   constructor(private readonly parts: RecorderParts) {}
 
   look(scheduleId: string): Sighting | undefined {
-    const schedule = this.project().schedule(scheduleId);
+    const schedule = this.parts.projector.current().schedule(scheduleId);
     if (!schedule) return undefined;
     const step = nextStep(schedule.status);
     return {
@@ -101,7 +102,7 @@ export class Recorder {
       const last = this.lastRecorded.get(schedule.id);
       const sinceLooking = last?.key === seen.lastRecordedKey ? undefined : last;
       if (this.spent.has(seen) || shallow<QueuedChange | undefined>(sinceLooking?.change, change)) return 'repeat';
-      const outcome = this.project().judge(schedule, change, Date.parse(tap.tappedAt));
+      const outcome = this.parts.projector.current().judge(schedule, change, Date.parse(tap.tappedAt));
       if (!outcome.ok) return outcome.code;
 
       // The user's own change from the same view hides nobody else's, so this one may follow it.
@@ -118,7 +119,7 @@ export class Recorder {
     const { outbox } = this.parts;
     const conflict = this.conflict(conflictId);
     if (!conflict) return { type: 'done', queued: 0, skipped: 0 };
-    const projection = this.project();
+    const projection = this.parts.projector.current();
     const schedule = projection.schedule(conflict.refused.scheduleId);
     if (!schedule) return { type: 'impossible', code: 'not_found' };
     const plan = planRetry(conflict, schedule, projection, answers);
@@ -159,9 +160,5 @@ export class Recorder {
 
   private conflict(id: string): ConflictChain | undefined {
     return this.parts.outbox.lanes.conflicts.find((conflict) => conflict.id === id);
-  }
-
-  private project(): Projection {
-    return new Projection(this.parts.cache, this.parts.outbox.lanes.pending);
   }
 }

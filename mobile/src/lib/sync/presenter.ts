@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { drawRows, drawSections } from '../cache/board';
 import type { Calendar } from '../cache/calendar';
 import type { LocationChoice } from '../cache/location-choice';
-import { Projection } from '../cache/projection';
+import type { Projector } from '../cache/projector';
 import type { ScheduleCache } from '../cache/schedule-cache';
 import type { Outbox } from '../outbox/outbox';
 import type { PhotoQueue } from '../photos/photo-queue';
@@ -18,6 +18,7 @@ export interface PresenterParts {
   choice: LocationChoice;
   calendar: Calendar;
   outbox: Outbox;
+  projector: Projector;
   photos: PhotoQueue;
 }
 
@@ -40,15 +41,15 @@ export class Presenter {
   }
 
   draw(): void {
-    const { views, session, cache, choice, outbox, photos } = this.parts;
+    const { views, session, cache, choice, outbox, projector, photos } = this.parts;
     this.isDue = false;
     if (session.hasEnded) return;
-    const { pending, waiting, setAside, conflicts } = outbox.lanes;
+    const { waiting, setAside, conflicts } = outbox.lanes;
     const queue = { waiting, setAside, conflicts, unreadable: outbox.unreadable + photos.unreadable };
     const { locations, updatedAt } = cache.directory;
     const updates = choice.inView.flatMap(({ id }) => updatedAt[id] ?? []);
     const previous = views.board.getState();
-    const projection = new Projection(cache, pending);
+    const projection = projector.current();
     const rows = drawRows(cache, projection, queue, previous.rows);
     this.todays = this.spansInView();
     const sections = drawSections(rows, this.todays, previous.sections);

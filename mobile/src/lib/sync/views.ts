@@ -66,7 +66,7 @@ export function createViews(now: number): Views {
       sections: [],
       rows: new Map(),
       details: new Map(),
-      projection: new Projection({ schedules: new Map(), bays: new Map() }, []),
+      projection: Projection.of({ schedules: new Map(), bays: new Map() }),
     })),
     queue: createStore<UnsentView>(() => ({ waiting: [], setAside: [], conflicts: [], unreadable: 0, photos: [] })),
   };

@@ -5,6 +5,7 @@ import { CacheFiles, removeCaches } from '../cache/cache-files';
 import { Calendar } from '../cache/calendar';
 import { CatchUp, isCatchUpKey } from '../cache/catch-up';
 import { LocationChoice } from '../cache/location-choice';
+import { Projector } from '../cache/projector';
 import { ScheduleCache } from '../cache/schedule-cache';
 import { ApiError } from '../http/api-error';
 import type { ServerLink } from '../http/server-link';
@@ -83,13 +84,14 @@ export class Workspace {
       newKey: ports.newKey,
       isDock: (id) => cache.bays.get(id)?.kind !== 'parking',
     });
+    const projector = new Projector(cache, outbox);
     const photoShelf = new Shelf({ ...shelving, prefix: ownedPrefix('photos', owner), schema: photoEntrySchema });
 
     this.choice = choice;
     this.cacheFiles = cacheFiles;
     this.outbox = outbox;
     this.catchUp = new CatchUp({ ...around, ...ports, session, cache, choice, calendar, inUse: () => this.inUse() });
-    this.recorder = new Recorder({ outbox, cache, clock, loadDetail: (id) => this.catchUp.loadDetail(id) });
+    this.recorder = new Recorder({ outbox, cache, projector, clock, loadDetail: (id) => this.catchUp.loadDetail(id) });
     this.sender = new Sender({ outbox, session, link, cache, cacheFiles, clock, time: ports.time });
     this.photos = new PhotoQueue({ ...ports, shelf: photoShelf, session, link, cache, now, announce });
     this.live = new LiveSocket(session, ports);
@@ -100,6 +102,7 @@ export class Workspace {
       choice,
       calendar,
       outbox,
+      projector,
       photos: this.photos,
     });
 
