@@ -83,6 +83,24 @@ test('a phone stored in format 1 opens whole with no signal, and replays with it
   expect(phone.queue.conflicts).toHaveLength(1);
 });
 
+test('a clock error that was stored with the queue is taken out of its taps', async () => {
+  await bookTrucks(backend, new Random(1), [START, START + MINUTE_MS]);
+  const [visited, contested] = (await desk.get('/schedules')).body.items;
+  await pass(90 * MINUTE_MS);
+  const phone = await handset(null, (fresh) => {
+    restoreFixture(fresh, [visited.id, contested.id]);
+    const extend = (key: string, fields: string) =>
+      fresh.disk.set(key, fresh.disk.get(key)!.replace(/}$/, `,${fields}}`));
+    extend('dock/clock', '"unchecked":[{"id":1799240500000,"breakMs":0}],"mistimed":[{"id":7,"aheadMs":300000}]');
+    for (const key of fresh.disk.keys()) if (key.startsWith('dock/outbox/')) extend(key, '"stretch":7');
+  });
+  phone.network.signal = 'good';
+  await pass(MINUTE_MS);
+  await phone.signIn();
+  await phone.drained();
+  expect((await desk.detail(visited)).arrivedAt).toContain('T13:05');
+});
+
 test.each([
   ['damaged', (text: string) => text.slice(0, 40)],
   ['from a newer release', (text: string) => text.replace('"format":1', '"format":999')],

@@ -1,4 +1,4 @@
-/** The version of everything that the phone stores. A release that changes a record raises it and reads both. */
+/** The version of all that the phone stores. Any change but a new optional field raises it, and then both are read. */
 export const FORMAT = 1;
 
 export const SERVER_KEY = 'dock/server';
