@@ -8,6 +8,8 @@ import { expect, test } from './support/fixtures';
 import { PAPERS, pickPhoto } from './support/papers';
 import type { Phone } from './support/phone';
 
+test.describe.configure({ mode: 'parallel' });
+
 const OFFLINE = 'No connection';
 const FAILED = 'This could not be loaded';
 const OUTDATED = /^Offline – /;
@@ -125,8 +127,7 @@ for (const [turn, { name, path, approach, open, content, immutable }] of SCREENS
       await audit(phone, `${name}-failed`);
 
       endpoint.hang();
-      await phone.tap('Try again');
-      await expect(phone.loading).toBeVisible();
+      await phone.retry('Try again', phone.loading);
       await endpoint.restore();
       await expect(content(phone)).toBeVisible();
 
@@ -193,8 +194,7 @@ inLooks(lookByTurn(2), () => {
 
     await standIn.call(COORDINATOR, 'POST', `/schedules/${truck.id}/notes`, { body: 'Running late' });
     await endpoint.restore();
-    await phone.tap(NOT_REFRESHED);
-    await expect(phone.text('Note added')).toBeVisible();
+    await phone.retry(NOT_REFRESHED, phone.text('Note added'));
     await expect(phone.text(NOT_REFRESHED)).toBeHidden();
   });
 });

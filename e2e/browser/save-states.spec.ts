@@ -53,6 +53,11 @@ for (const [turn, { name, taps, path, field, bad, good }] of FORMS.entries()) {
       await phone.tap('Save');
       await expect(phone.sheet).toContainText('Try again when you have a signal.');
       await audit(phone, `${name}-offline`);
+      const spaceBelowSave = async () => {
+        const { y, height } = (await phone.button('Save').boundingBox())!;
+        return phone.page.viewportSize()!.height - y - height;
+      };
+      await expect.poll(spaceBelowSave).toBeCloseTo(20, -1);
 
       await phone.tap('Close');
       await expect(phone.text('Discard what you typed?')).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { COORDINATOR, MANAGER, slotAt, START } from '../support/stand-in';
+import { Endpoint } from './support/endpoint';
 import { expect, test } from './support/fixtures';
 import { PAPERS } from './support/papers';
 import type { Phone } from './support/phone';
@@ -93,11 +94,12 @@ test('empty, failed and offline each look different, and the results return by t
   await openSearch(phone);
   await expect(phone.text('No schedules found')).toBeVisible();
   await standIn.book(PAPERS);
-  await standIn.inject({ path: '/search', times: 2, status: 500 });
+  const endpoint = await Endpoint.intercept(phone.page, /^\/search$/);
+  await endpoint.fail();
   await phone.option('Orders').click();
   await expect(phone.text('This could not be loaded')).toBeVisible();
-  await phone.tap('Try again');
-  await expect(phone.text('PO-1001')).toBeVisible();
+  await endpoint.restore();
+  await phone.retry('Try again', phone.text('PO-1001'));
 
   await phone.goOffline();
   await expect(phone.text('Offline – this may be out of date')).toBeVisible();

@@ -113,6 +113,14 @@ export class Phone {
     await this.button(name).click();
   }
 
+  /** Just after connecting, the app reads again by itself, and so may take the button away first. */
+  async retry(name: string, outcome: Locator): Promise<void> {
+    await expect(async () => {
+      if (!(await outcome.isVisible())) await this.button(name).click({ timeout: 2000 });
+      await expect(outcome).toBeVisible({ timeout: 2000 });
+    }).toPass({ timeout: 20_000 });
+  }
+
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
