@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 
-import { LIMITS, PHOTO_TOO_LARGE, type Schedule } from '@dock-scheduling/domain';
+import { HOUR_MS, LIMITS, PHOTO_TOO_LARGE, type Schedule } from '@dock-scheduling/domain';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
@@ -72,6 +72,25 @@ describe('a photo', () => {
     expect((await operator.detail(schedule)).attachments).toMatchObject([{ changeKey: key }]);
   });
 
+  test.each([
+    ['40 minutes before it was sent', '2001-01-01T11:20:00Z', '2027-01-06T13:20:00.000Z'],
+    ['before its schedule was requested', '2001-01-01T08:00:00Z', '2027-01-06T13:00:00.000Z'],
+    ['after it was sent', '2001-01-01T15:00:00Z', '2027-01-06T14:00:00.000Z'],
+  ])('added %s is timed like a note, and once only', async (_case, occurredAt, createdAt) => {
+    const schedule = await site.schedule('arrived');
+    site.clock.time += HOUR_MS;
+    const key = randomUUID();
+    const send = (sentAt: string) =>
+      post(schedule, form(['occurredAt', occurredAt], ['file', JPEG], ['sentAt', sentAt]), { key });
+
+    const first = accepted(await send('2001-01-01T12:00:00Z'));
+    expect(first.createdAt).toBe(createdAt);
+    expect(accepted(await send('2001-01-01T12:05:00Z'))).toEqual(first);
+    expect(accepted(await upload(schedule, JPEG, { key }))).toEqual(first);
+    const { history } = await operator.detail(schedule);
+    expect(history.at(-1)).toMatchObject({ at: createdAt, recordedAt: '2027-01-06T14:00:00.000Z' });
+  });
+
   test('is added and served only within its location and company', async () => {
     const schedule = await site.schedule('arrived');
     const { url, thumbnailUrl } = accepted(await upload(schedule, JPEG));
@@ -131,6 +150,8 @@ describe('limits', () => {
     ['no file', 'file', form(['caption', 'Alone'])],
     ['two files', 'file', form(['file', JPEG], ['file', JPEG])],
     ['a long caption', 'caption', form(['file', JPEG], ['caption', 'x'.repeat(5000)])],
+    ['a time that is none', 'occurredAt', form(['file', JPEG], ['occurredAt', 'noon'], ['sentAt', 'noon'])],
+    ['a tap time alone', 'sentAt', form(['file', JPEG], ['occurredAt', '2027-01-06T13:00:00Z'])],
     ['a form that breaks off', 'file', form(['file', JPEG]).subarray(0, 400)],
     ['no form', 'file', Buffer.from('nonsense')],
   ])('%s is refused by name', async (_case, field, body) => {

@@ -15,10 +15,13 @@ export type DecisionChange =
 /** A write that moves `updatedAt`, and so needs a base. */
 export type Change = YardChange | DecisionChange;
 
-export interface Circumstances {
+interface Times {
   /** When the user tapped, on the server's clock. */
   tappedAt: number;
   now: number;
+}
+
+export interface Circumstances extends Times {
   /** The bay that `bayConcerned` names, if the schedule's location has it. */
   bay: Bay | undefined;
 }
@@ -74,8 +77,13 @@ function refuse(code: Refused['code']): Refused {
 }
 
 /** The lower bound wins, so steps stay in order even when the server's clock has stepped back. */
-function stampBetween(earliest: Instant | null, { tappedAt, now }: Circumstances): Instant {
+function stampBetween(earliest: Instant | null, { tappedAt, now }: Times): Instant {
   return toInstant(Math.max(Math.min(tappedAt, now), earliest === null ? 0 : Date.parse(earliest)));
+}
+
+/** The time that a note or photo is recorded at. */
+export function annotationTime(schedule: Schedule, times: Times): Instant {
+  return stampBetween(schedule.requestedAt ?? schedule.updatedAt, times);
 }
 
 function applyStep(schedule: Schedule, step: Step, circumstances: Circumstances): Outcome {
@@ -123,7 +131,7 @@ function applyDecision(schedule: Schedule, change: DecisionChange, now: number):
   const { from, to } = DECISION_FLOW[change.action];
   if (!from.includes(schedule.status)) return refuse('invalid_step');
 
-  const at = stampBetween(schedule.requestedAt, { tappedAt: now, now, bay: undefined });
+  const at = stampBetween(schedule.requestedAt, { tappedAt: now, now });
   const next: Schedule = { ...schedule, status: to };
   const event: HistoryDraft = { type: to, fromStatus: schedule.status, toStatus: to, payload: {}, at };
   if (change.action !== 'cancel') next.respondedAt ??= at;

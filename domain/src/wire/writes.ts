@@ -79,6 +79,10 @@ export const noteBodyField = requiredText(LIMITS.noteLength);
 export const rejectReasonField = requiredText(LIMITS.reasonLength);
 export const captionField = optionalText(LIMITS.captionLength);
 
+/** The text parts of a photo's form. */
+export const photoFieldsSchema = z.object({ caption: captionField.default(''), ...tapFields }).check(tapHasSendTime);
+export type PhotoFields = z.infer<typeof photoFieldsSchema>;
+
 const decisionFields = { expectedUpdatedAt: instantField };
 
 /** The body of `POST /schedules/:id/<action>`, by action. */

@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE_MS, type Schedule } from '@dock-scheduling/domain';
+import { HOUR_MS, LIMITS, MINUTE_MS, type Schedule } from '@dock-scheduling/domain';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
@@ -33,6 +33,30 @@ test('a queued photo outlives a kill and the clearing of the cache folder (field
   await pass(SECOND);
   expect((await desk.detail(schedule)).attachments).toMatchObject([{ caption: 'Torn wrap' }]);
   expect([phone.stored('photos'), phone.documents.size]).toEqual([[], 0]);
+});
+
+test.each([
+  ['is right', 0, 0, 0],
+  ['is a day fast', 24 * HOUR_MS, 24 * HOUR_MS, 24 * HOUR_MS],
+  ['jumps ahead before the photo', 0, HOUR_MS, HOUR_MS],
+  ['jumps ahead after it', 0, 0, HOUR_MS],
+])('a photo uploaded 40 minutes late keeps its time when the clock %s', async (_name, atFirst, atPhoto, atUpload) => {
+  const schedule = await truck('arrived');
+  const phone = await handset('operator', (fresh) => (fresh.clockErrorMs = atFirst));
+  phone.loseSignal();
+  await pass(10 * MINUTE_MS);
+  phone.clockErrorMs = atPhoto;
+  const addedAt = now();
+  await add(phone, schedule);
+  await pass(40 * MINUTE_MS);
+  phone.clockErrorMs = atUpload;
+
+  phone.network.signal = 'good';
+  await phone.restart();
+  await until(() => phone.queue.photos.length === 0);
+  const { attachments, history } = await desk.detail(schedule);
+  expect(Math.abs(Date.parse(attachments[0].createdAt) - addedAt)).toBeLessThan(250);
+  expect(Date.parse(history.at(-1).recordedAt) - addedAt).toBeGreaterThanOrEqual(40 * MINUTE_MS);
 });
 
 test.each<Fate>([

@@ -78,7 +78,7 @@ test('a phone stored in format 1 opens whole with no signal, and replays with it
   expect(await desk.detail(visited)).toMatchObject({
     bayId: bayId('Dock 2'),
     notes: [{ body: 'Lacre rompido – 2 pallets ✓' }],
-    attachments: [{ caption: 'Torn wrap' }],
+    attachments: [{ caption: 'Torn wrap', createdAt: expect.stringContaining('T13:40:05') }],
   });
   expect(phone.queue.conflicts).toHaveLength(1);
 });

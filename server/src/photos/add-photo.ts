@@ -1,14 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { LIMITS, may, permissionFor, toInstant } from '@dock-scheduling/domain';
+import { annotationTime, LIMITS, may, permissionFor, tapTime, toInstant } from '@dock-scheduling/domain';
 
-import type { Identity } from '../db/database';
 import { build, prepare } from '../db/query';
 import { scheduleAnnotated } from '../live/bus';
 import { found, type Answer } from '../refusal';
 import { guardedWrite, type Judgement, type Scene } from '../schedules/guarded-write';
 import { appendHistory, historyRows } from '../schedules/history';
 import { ATTACHMENT_JSON } from '../schedules/record-json';
+import type { Submission } from '../schedules/write';
 import type { Services } from '../services';
 import { decodePhoto, type DecodedPhoto } from './decode';
 import type { Upload } from './upload';
@@ -25,7 +25,7 @@ const selectAttachment = prepare<[attachmentId: string], { json: string }>(
 
 export async function addPhoto(
   services: Services,
-  target: { identity: Identity; scheduleId: string; key: string | undefined },
+  { receivedAt, ...target }: Omit<Submission, 'write'>,
   upload: Upload,
 ): Promise<Answer> {
   // Decoding is slow. It is done only for those who may add a photo, and before the schedule is locked.
@@ -36,19 +36,21 @@ export async function addPhoto(
   const permitted = may(caller.role, permission);
   const photo = permitted ? await decodePhoto(upload.content) : null;
 
+  // The times are left out, so that a photo queued by a release that sent none is still known when it comes again.
   const content = { photo: createHash('sha256').update(upload.content).digest('base64url'), caption: upload.caption };
   return guardedWrite(services, { ...target, content, permission }, async (scene) => {
     if (!photo) return { refused: permitted ? 'not_a_photo' : 'forbidden' };
     const { photos } = found(await scene.tx.first(countPhotos(target.scheduleId)));
-    return photos < LIMITS.photosPerSchedule ? storePhoto(scene, { ...upload, ...photo }) : { refused: 'photo_limit' };
+    if (photos >= LIMITS.photosPerSchedule) return { refused: 'photo_limit' };
+    return storePhoto(scene, { ...upload, ...photo }, tapTime(receivedAt, upload));
   });
 }
 
-async function storePhoto(scene: Scene, photo: Upload & DecodedPhoto): Promise<Judgement> {
+async function storePhoto(scene: Scene, photo: Upload & DecodedPhoto, tappedAt: number): Promise<Judgement> {
   const { tx, caller, authorship } = scene;
   const { schedule } = scene.stored;
   const id = randomUUID();
-  const at = toInstant(authorship.now);
+  const at = annotationTime(schedule, { tappedAt, now: authorship.now });
   tx.enqueue(
     build.insertInto('attachments').values({
       id,
@@ -70,7 +72,7 @@ async function storePhoto(scene: Scene, photo: Upload & DecodedPhoto): Promise<J
       thumbnail: photo.thumbnail,
     }),
   );
-  const payload = { attachmentId: id };
+  const payload = { attachmentId: id, tappedAt: toInstant(tappedAt) };
   appendHistory(
     tx,
     historyRows(schedule, [{ type: 'photo_added', fromStatus: null, toStatus: null, payload, at }], authorship),

@@ -40,7 +40,9 @@ export const photoRoutes: Routes = (api, services) => {
         schema: {
           tags,
           summary: 'Add a photo',
-          description: 'A multipart form with `file` (JPEG, PNG or WebP, at most 10 MB) and an optional `caption`.',
+          description:
+            'A multipart form with `file` (JPEG, PNG or WebP, at most 10 MB), and optionally `caption`, ' +
+            '`occurredAt` and `sentAt`.',
           params: idParamsSchema,
           headers: idempotencyHeaders,
           response: { 201: attachmentSchema },
@@ -48,7 +50,13 @@ export const photoRoutes: Routes = (api, services) => {
       },
       async (request, reply) => {
         const { identity, params, headers } = request;
-        const target = { identity, scheduleId: params.id, key: headers[IDEMPOTENCY_HEADER] };
+        // Timed before the form is read, so that a slow upload does not make the photo later.
+        const target = {
+          identity,
+          scheduleId: params.id,
+          key: headers[IDEMPOTENCY_HEADER],
+          receivedAt: services.now(),
+        };
         return sendAnswer(reply, await addPhoto(services, target, await readUpload(request, reply)));
       },
     );

@@ -1,24 +1,20 @@
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import { captionField, LIMITS, PHOTO_TOO_LARGE } from '@dock-scheduling/domain';
+import { LIMITS, PHOTO_TOO_LARGE, photoFieldsSchema, type PhotoFields } from '@dock-scheduling/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
 
 import { parseOrRefuse, Refusal } from '../refusal';
 
-/** Room for the caption and the form's own boundaries and headers. */
+/** Room for the text parts and the form's own boundaries and headers. */
 const FORM_BYTES = 64 * 1024;
 /** One byte over, so that a file which is cut off at the limit is seen to be too large. */
 const PART_LIMITS = { fileSize: LIMITS.photoBytes + 1, fieldSize: 4096, parts: 10 };
 const DISCARD_MS = 5000;
 
-export interface Upload {
+export interface Upload extends PhotoFields {
   content: Buffer;
-  caption: string;
 }
-
-const captionSchema = z.object({ caption: captionField.default('') });
 
 async function readFile(file: Readable): Promise<Buffer> {
   const chunks: Buffer[] = [];
@@ -36,10 +32,10 @@ async function readForm(request: FastifyRequest): Promise<Upload> {
     throw new Refusal('too_large', PHOTO_TOO_LARGE);
   }
   let content: Buffer | undefined;
-  let caption: unknown;
+  const fields = new Map<string, unknown>();
   for await (const part of request.parts({ limits: PART_LIMITS })) {
     if (part.type === 'field') {
-      if (part.fieldname === 'caption') caption = part.value;
+      fields.set(part.fieldname, part.value);
     } else if (part.fieldname === 'file' && !content) {
       content = await readFile(part.file);
     } else {
@@ -47,7 +43,7 @@ async function readForm(request: FastifyRequest): Promise<Upload> {
     }
   }
   if (!content) throw new Refusal('invalid_input', 'file: Required');
-  return { content, ...parseOrRefuse(captionSchema, { caption }) };
+  return { content, ...parseOrRefuse(photoFieldsSchema, Object.fromEntries(fields)) };
 }
 
 /** Many clients read no answer until they have sent everything, and closing on them would lose the refusal. */
@@ -57,7 +53,7 @@ async function discardRest({ raw }: FastifyRequest, reply: FastifyReply): Promis
   await finished(raw, { signal: AbortSignal.timeout(DISCARD_MS) }).catch(() => undefined);
 }
 
-/** Reads the form's `file` and `caption`, in either order. The file's name and declared type count for nothing. */
+/** Reads the form's parts, in any order. The file's name and declared type count for nothing. */
 export async function readUpload(request: FastifyRequest, reply: FastifyReply): Promise<Upload> {
   try {
     return await readForm(request);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   affectsOrders,
+  annotationTime,
   applyChange,
   isStale,
   permissionFor,
@@ -76,7 +77,7 @@ async function judgeChange(scene: Scene, write: ChangeWrite, tappedAt: number): 
 async function addNote(scene: Scene, body: string, tappedAt: number): Promise<Judgement> {
   const { tx, caller, authorship } = scene;
   const { schedule } = scene.stored;
-  const at = toInstant(Math.max(tappedAt, Date.parse(schedule.requestedAt ?? schedule.updatedAt)));
+  const at = annotationTime(schedule, { tappedAt, now: authorship.now });
   const note: Note = {
     id: randomUUID(),
     scheduleId: schedule.id,

@@ -55,6 +55,12 @@ export class ServerLink {
     }
   }
 
+  /** Ends with the server having vouched for the clock, or offline. */
+  async confirmClock(): Promise<void> {
+    await this.isHealthy();
+    if (!this.clock.isConfirmed() && !this.offline) throw new ApiError('timeout');
+  }
+
   close(): void {
     this.watch.stop();
   }

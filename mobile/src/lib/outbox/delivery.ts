@@ -1,4 +1,4 @@
-import { listOf, noteSchema, scheduleSchema, toInstant, type Note, type Schedule } from '@dock-scheduling/domain';
+import { listOf, noteSchema, scheduleSchema, type Instant, type Note, type Schedule } from '@dock-scheduling/domain';
 import { z } from 'zod';
 
 import { errorFromReply, isRefusal, type Refusal } from '../http/api-error';
@@ -14,12 +14,12 @@ const acceptedSchema = z.union([scheduleSchema, noteSchema]);
 /** Bodies are read one by one, so that one which this release cannot read spoils no other. */
 const batchSchema = listOf(z.object({ key: z.string().nullable(), status: z.number(), body: z.unknown() }));
 
-async function deliverOne(session: Session, item: OutboxItem, now: () => number): Promise<Verdict> {
+async function deliverOne(session: Session, item: OutboxItem, sentAt: () => Instant): Promise<Verdict> {
   try {
     const accepted = await session.request(() => ({
       method: 'POST',
       path: `/schedules/${item.scheduleId}/${item.change.action}`,
-      body: { ...wireFields(item), sentAt: toInstant(now()) },
+      body: { ...wireFields(item), sentAt: sentAt() },
       idempotencyKey: item.key,
       schema: acceptedSchema,
     }));
@@ -39,7 +39,7 @@ function readVerdict(item: OutboxItem, status: number, body: unknown): Verdict |
   return isRefusal(refusal) ? { item, refusal } : undefined;
 }
 
-async function deliverBatch(session: Session, items: readonly OutboxItem[], now: () => number): Promise<Verdict[]> {
+async function deliverBatch(session: Session, items: readonly OutboxItem[], sentAt: () => Instant): Promise<Verdict[]> {
   const sent = items.map((item) => ({
     key: item.key,
     scheduleId: item.scheduleId,
@@ -49,7 +49,7 @@ async function deliverBatch(session: Session, items: readonly OutboxItem[], now:
   const reply = await session.request(() => ({
     method: 'POST',
     path: '/replay',
-    body: { sentAt: toInstant(now()), items: sent },
+    body: { sentAt: sentAt(), items: sent },
     schema: batchSchema,
     timeoutMs: BATCH_TIMEOUT_MS,
   }));
@@ -64,7 +64,13 @@ async function deliverBatch(session: Session, items: readonly OutboxItem[], now:
 }
 
 /** Sends items in one request, and gives their verdicts in order, up to the first item that got none. */
-export async function deliver(session: Session, items: readonly OutboxItem[], now: () => number): Promise<Verdict[]> {
+export async function deliver(
+  session: Session,
+  items: readonly OutboxItem[],
+  sentAt: () => Instant,
+): Promise<Verdict[]> {
   const [first] = items;
-  return first && items.length === 1 ? [await deliverOne(session, first, now)] : deliverBatch(session, items, now);
+  return first && items.length === 1
+    ? [await deliverOne(session, first, sentAt)]
+    : deliverBatch(session, items, sentAt);
 }

@@ -71,13 +71,10 @@ export class Sender {
         return;
       }
       if (!clock.isConfirmed()) {
-        await link.isHealthy();
-        if (!clock.isConfirmed() && !link.offline) throw new ApiError('timeout');
+        await link.confirmClock();
         continue;
       }
-      // The server trusts only the time from tap to sending, so an error that both share drops out.
-      const sendTime = (): number => clock.now() + clock.errorAt(first);
-      const verdicts = await deliver(session, batch, sendTime).catch((): Verdict[] => []);
+      const verdicts = await deliver(session, batch, () => clock.sendTimeFor(first)).catch((): Verdict[] => []);
       if (session.hasEnded) return;
       this.accept(verdicts);
       if (verdicts.length < batch.length) await this.handleFailure(first);

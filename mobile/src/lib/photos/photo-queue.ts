@@ -3,8 +3,8 @@ import {
   captionField,
   ERROR_CODES,
   LIMITS,
-  toInstant,
   type Attachment,
+  type Instant,
 } from '@dock-scheduling/domain';
 import { z } from 'zod';
 
@@ -16,6 +16,7 @@ import { bySequence, type Shelf } from '../storage/shelf';
 import type { Ports } from '../sync/ports';
 import { RetryLoop } from '../sync/retry-loop';
 import { ignore } from '../sync/serial';
+import type { ServerClock } from '../sync/server-clock';
 import { Signal } from '../sync/signal';
 import type { NewPhoto, SyncNotice } from '../sync/types';
 
@@ -32,6 +33,7 @@ export const photoEntrySchema = z.object({
   caption: z.string(),
   mimeType: z.string(),
   tappedAt: z.iso.datetime(),
+  stretch: z.number().optional(),
   refusal: z.object({ code: z.enum([...ERROR_CODES, 'file_missing']), message: z.string() }).nullable(),
 });
 export type PhotoEntry = z.infer<typeof photoEntrySchema>;
@@ -41,8 +43,17 @@ export interface PhotoQueueParts extends Pick<Ports, 'files' | 'time' | 'newKey'
   session: Session;
   link: ServerLink;
   cache: ScheduleCache;
-  now: () => number;
+  clock: ServerClock;
   announce: (notice: SyncNotice) => void;
+}
+
+function formOf({ caption, tappedAt }: PhotoEntry, file: Blob, sentAt: Instant): FormData {
+  const form = new FormData();
+  form.append('caption', caption);
+  form.append('occurredAt', tappedAt);
+  form.append('sentAt', sentAt);
+  form.append('file', file);
+  return form;
 }
 
 /** Photos wait apart from the outbox, so that a slow upload never delays a step. */
@@ -66,15 +77,15 @@ export class PhotoQueue {
   }
 
   async add({ scheduleId, uri, mimeType, caption }: NewPhoto): Promise<'saved' | 'too_large'> {
-    const { shelf, files, cache, now, newKey } = this.parts;
+    const { shelf, files, cache, clock, newKey } = this.parts;
     const entry: PhotoEntry = {
       key: newKey(),
-      seq: shelf.nextSeq(now()),
+      seq: shelf.nextSeq(clock.now()),
       scheduleId,
       plate: cache.schedules.get(scheduleId)?.plate ?? '',
       caption: captionField.parse(caption),
       mimeType,
-      tappedAt: toInstant(now()),
+      ...clock.tap(),
       refusal: null,
     };
     let isSaved = false;
@@ -125,24 +136,23 @@ export class PhotoQueue {
   }
 
   private async upload(entry: PhotoEntry): Promise<void> {
-    const { shelf, files, session, cache } = this.parts;
+    const { shelf, files, session, cache, link, clock } = this.parts;
+    if (!clock.isConfirmed()) await link.confirmClock();
+    if (link.offline) return;
     const file = await files.formPart(entry.key, entry.mimeType);
     if (!file) {
       const wasSentByOtherTab = !(await shelf.holds(entry.key));
       return wasSentByOtherTab ? this.remove(entry.key) : this.refuse(entry, { code: 'file_missing', message: '' });
     }
-    const body = new FormData();
-    body.append('caption', entry.caption);
-    body.append('file', file);
     try {
-      const attachment = await session.request({
+      const attachment = await session.request(() => ({
         method: 'POST',
         path: `/schedules/${entry.scheduleId}/attachments`,
-        body,
+        body: formOf(entry, file, clock.sendTimeFor(entry)),
         idempotencyKey: entry.key,
         schema: attachmentSchema,
         timeoutMs: UPLOAD_TIMEOUT_MS,
-      });
+      }));
       cache.addAttachment(attachment);
       this.uploaded.emit(attachment);
     } catch (error) {

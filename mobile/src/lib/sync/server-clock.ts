@@ -82,6 +82,11 @@ export class ServerClock {
     return this.stretches.aheadMs(stretch);
   }
 
+  /** The server trusts only the time from tap to sending, so an error that both share drops out. */
+  sendTimeFor(tap: Tap): Instant {
+    return toInstant(this.now() + this.errorAt(tap));
+  }
+
   /** Whether the server has vouched for the offset since the app started and the clock last jumped. */
   isConfirmed(): boolean {
     this.now();

@@ -93,7 +93,7 @@ export class Workspace {
     this.catchUp = new CatchUp({ ...around, ...ports, session, cache, choice, calendar, inUse: () => this.inUse() });
     this.recorder = new Recorder({ outbox, cache, projector, clock, loadDetail: (id) => this.catchUp.loadDetail(id) });
     this.sender = new Sender({ outbox, session, link, cache, cacheFiles, clock, time: ports.time });
-    this.photos = new PhotoQueue({ ...ports, shelf: photoShelf, session, link, cache, now, announce });
+    this.photos = new PhotoQueue({ ...ports, shelf: photoShelf, session, link, cache, clock, announce });
     this.live = new LiveSocket(session, ports);
     this.presenter = new Presenter({
       views: around.views,
