@@ -2,6 +2,7 @@ import { LIMITS, PHOTO_TOO_LARGE } from '@dock-scheduling/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { engine } from '@/lib/sync/app-engine';
 
@@ -72,6 +73,20 @@ test('a photo taken offline outlives the cache and the session, and is stored on
   const { uri, headers } = await sourceOf('Lacre nº 4471');
   const { data } = await axios.get(uri, { headers, responseType: 'arraybuffer', proxy: false });
   expect(JPEG.equals(data)).toBe(true);
+});
+
+test.each([
+  ['signs out', () => engine.signOut()],
+  ['loses their session', () => standIn.inject({ expireSessions: true }).then(() => engine.prompt())],
+])('downloaded photos leave the phone when the user %s', async (_name, endSession) => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await openAttachments();
+  expect(clearDiskCache).not.toHaveBeenCalled();
+
+  await act(endSession);
+
+  await screen.findByLabelText('Company e-mail');
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('a HEIC photo from the gallery is uploaded as a JPEG, and closing the picker adds nothing', async () => {

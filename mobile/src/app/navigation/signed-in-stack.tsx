@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { StackRoutes } from '@/constants/routes';
 import { useDeviceToken } from '@/hooks/notifications/use-device-token';
 import { useIncomingNotifications } from '@/hooks/notifications/use-incoming-notifications';
+import { usePhotoCacheCleanup } from '@/hooks/photos/use-photo-cache-cleanup';
 import { useNoticeToasts } from '@/hooks/use-notice-toasts';
 
 import { BaysScreen } from '../screens/bays-screen';
@@ -34,6 +35,7 @@ export function SignedInStack(): ReactNode {
   useNoticeToasts();
   useDeviceToken();
   useIncomingNotifications();
+  usePhotoCacheCleanup();
   return (
     <Stack.Navigator screenOptions={OPTIONS} screenLayout={scene}>
       <Stack.Screen name="Main" component={MainTabs} />
