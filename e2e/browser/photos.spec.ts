@@ -32,6 +32,19 @@ test('Acceptance check 11: Attachment', async ({ phone, standIn }) => {
   await expect(phone.page.getByTestId('photo').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('a photo opened just as the token expires shows without another tap', async ({ phone, standIn }) => {
+  await openAttachments(phone, standIn);
+  await pickPhoto(phone, 0.2);
+  await phone.tap('Add photo');
+  const attachment = phone.page.getByTestId('attachment');
+  await expect(attachment).toBeVisible();
+
+  for (const path of ['/file', '/me']) await standIn.inject({ path, times: 1, status: 401 });
+  await attachment.click();
+
+  await expect(phone.page.getByTestId('photo').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
 test('a photo from the camera is attached', async ({ phone, standIn }) => {
   const truck = await openAttachments(phone, standIn);
   await phone.tap('Camera');

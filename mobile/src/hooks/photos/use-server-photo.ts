@@ -1,9 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useConnection } from '@/hooks/sync/use-connection';
 import { useLoadedImage } from '@/hooks/sync/use-loaded-image';
+import { useRequest } from '@/hooks/sync/use-request';
 import { loadServerPhoto } from '@/lib/photos/device-photos';
 import type { ImageSource } from '@/lib/photos/loaded-image';
+import { ignore } from '@/lib/sync/serial';
 import { useSessionStore } from '@/stores/session-store';
 
 export interface ServerPhoto {
@@ -19,6 +21,7 @@ export function useServerPhoto(path: string): ServerPhoto {
   const uri = useSessionStore(({ server }) => server + path);
   const token = useSessionStore(({ accessToken }) => accessToken);
   const { offline } = useConnection();
+  const request = useRequest();
   const [attempt, setAttempt] = useState(0);
   const [failed, setFailed] = useState(false);
   const [tried, setTried] = useState({ token, offline });
@@ -32,6 +35,11 @@ export function useServerPhoto(path: string): ServerPhoto {
     setTried({ token, offline });
     if (failed) retry();
   }
+
+  // The download goes round the session, so it takes a call of ours to renew the token or to notice a lost signal.
+  useEffect(() => {
+    if (failed) request({ path: '/me' }).catch(ignore);
+  }, [failed, request]);
 
   const load = useCallback(async () => {
     const source = { uri, headers: { authorization: `Bearer ${token}` }, cacheKey: uri };
