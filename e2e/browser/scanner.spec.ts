@@ -41,7 +41,7 @@ for (const format of ['Code128', 'QRCode'] as const) {
   });
 }
 
-test("a hardware scanner's prefix is dropped, its ticket opens once, and its extra Enter confirms nothing", async ({
+test("a hardware scanner's prefixed ticket opens once, and its extra Enter confirms nothing (field cases 9, 11)", async ({
   phone,
   standIn,
   film,

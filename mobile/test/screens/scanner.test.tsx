@@ -16,7 +16,7 @@ async function openScanner() {
   return truck;
 }
 
-test('a code reported five times opens one screen with one vibration, and scanning goes on after Back', async () => {
+test('a prefixed code reported five times opens one screen, and scanning goes on after Back (field cases 9, 10)', async () => {
   const second = await standIn.book({ ticketCode: 'XYZ789' });
   const first = await openScanner();
   await cameraReports('onCameraReady');
