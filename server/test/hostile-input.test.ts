@@ -135,6 +135,7 @@ async function validInputs(): Promise<Record<string, object>> {
     'GET /attachments/{id}/thumbnail': { id },
     'GET /notifications': { limit: 1, cursor: await cursorOf('/notifications') },
     'POST /notifications/{id}/read': { id },
+    'POST /notifications/read': { upTo: id },
     'POST /device-tokens': device,
     'DELETE /device-tokens': device,
   };

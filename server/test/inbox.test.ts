@@ -38,6 +38,24 @@ describe('the inbox', () => {
     expect((await coordinator.get('/notifications')).body.unreadCount).toBe(1);
   });
 
+  test("all entries up to one are read together, leaving later ones, earlier readings and a colleague's", async () => {
+    for (let count = 0; count < 4; count++) await site.schedule('confirmed');
+    const [, seen, , oldest] = (await operator.get('/notifications')).body.items;
+    accepted(await operator.post(`/notifications/${oldest.id}/read`));
+    site.clock.time += MINUTE_MS;
+    const colleague = await site.as('operator2');
+
+    expect((await colleague.post('/notifications/read', { upTo: seen.id })).status).toBe(404);
+    expect((await operator.post('/notifications/read', { upTo: seen.id })).status).toBe(204);
+
+    const later = toInstant(START + MINUTE_MS);
+    expect((await operator.get('/notifications')).body).toMatchObject({
+      items: [null, later, later, toInstant(START)].map((readAt) => ({ readAt })),
+      unreadCount: 1,
+    });
+    expect((await colleague.get('/notifications')).body.unreadCount).toBe(4);
+  });
+
   test('holds nothing of another company, or of a location that the user has left', async () => {
     await site.schedule('confirmed');
     await site.sql('delete from user_locations where user_id = $1 and location_id = $2', [

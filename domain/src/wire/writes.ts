@@ -125,4 +125,6 @@ export type BayPatch = z.infer<typeof bayPatchSchema>;
 
 export const toleranceSchema = z.object({ waitToleranceMin: toleranceField });
 
+export const readInboxSchema = z.object({ upTo: idField });
+
 export const deviceTokenSchema = z.object({ platform: oneOf(PLATFORMS), token: requiredText(512) });

@@ -3,6 +3,7 @@ import {
   idParamsSchema,
   inboxSchema,
   pageQuerySchema,
+  readInboxSchema,
   toInstant,
   type Instant,
 } from '@dock-scheduling/domain';
@@ -36,6 +37,13 @@ const markRead = prepare<[id: string, now: Instant]>(
   'update notifications set read_at = coalesce(read_at, $2) where id = $1 returning id',
 );
 
+const markReadUpTo = prepare<[id: string, now: Instant]>(`
+  with newest as (select seq from notifications where id = $1),
+    marked as (
+      update notifications set read_at = $2
+      where user_id = (select app_user_id()) and read_at is null and seq <= (select seq from newest))
+  select seq from newest`);
+
 export const notificationRoutes: Routes = (api, { database, now }) => {
   api.get(
     '/notifications',
@@ -62,6 +70,23 @@ export const notificationRoutes: Routes = (api, { database, now }) => {
     async ({ identity, params }, reply) => {
       const [marked] = await database.asUser(identity, (tx) => tx.finish(markRead(params.id, toInstant(now()))));
       found(marked);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/notifications/read',
+    {
+      schema: {
+        tags,
+        summary: 'Mark a notification and all older ones as read',
+        body: readInboxSchema,
+        response: noContent,
+      },
+    },
+    async ({ identity, body }, reply) => {
+      const [newest] = await database.asUser(identity, (tx) => tx.finish(markReadUpTo(body.upTo, toInstant(now()))));
+      found(newest);
       return reply.code(204).send();
     },
   );

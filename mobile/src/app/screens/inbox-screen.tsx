@@ -2,6 +2,7 @@ import type { InboxNotification } from '@dock-scheduling/domain';
 import type { ReactNode } from 'react';
 
 import { NotificationRow } from '@/components/inbox/notification-row';
+import { ReadAllButton } from '@/components/inbox/read-all-button';
 import { BackHeader } from '@/components/kit/headers';
 import { Screen } from '@/components/kit/screen';
 import { EmptyState } from '@/components/kit/states';
@@ -22,6 +23,7 @@ export function InboxScreen(): ReactNode {
         testID="inbox-list"
         query={inbox}
         renderRow={renderNotification}
+        header={<ReadAllButton firstPage={inbox.data?.pages[0]} />}
         empty={<EmptyState icon="bell" title={t('inbox.empty')} hint={t('inbox.emptyHint')} />}
       />
     </Screen>

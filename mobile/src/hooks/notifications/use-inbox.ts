@@ -8,12 +8,12 @@ import {
 
 import { useRequest } from '@/hooks/sync/use-request';
 
-const queryKey = ['/notifications'];
+export const INBOX_KEY = ['/notifications'];
 
 export function useInbox(): UseInfiniteQueryResult<InfiniteData<Inbox>> {
   const request = useRequest();
   return useInfiniteQuery({
-    queryKey,
+    queryKey: INBOX_KEY,
     queryFn: ({ pageParam: cursor, signal }) =>
       request({ path: '/notifications', query: { cursor }, schema: inboxSchema, signal }),
     initialPageParam: undefined as string | undefined,
@@ -27,11 +27,13 @@ export function useInbox(): UseInfiniteQueryResult<InfiniteData<Inbox>> {
 export function useInboxEdit(): (edit: (pages: Inbox[]) => Inbox[]) => void {
   const queries = useQueryClient();
   return (edit) => {
-    const { data, fetchStatus } = queries.getQueryState<InfiniteData<Inbox>>(queryKey) ?? {};
-    if (data) queries.setQueryData(queryKey, { ...data, pages: edit(data.pages) });
+    const { data, fetchStatus } = queries.getQueryState<InfiniteData<Inbox>>(INBOX_KEY) ?? {};
+    if (data) queries.setQueryData(INBOX_KEY, { ...data, pages: edit(data.pages) });
     // A reply that is on its way may be older than this change.
     if (!data || fetchStatus === 'fetching') {
-      void queries.cancelQueries({ queryKey }, { revert: false }).then(() => queries.invalidateQueries({ queryKey }));
+      void queries
+        .cancelQueries({ queryKey: INBOX_KEY }, { revert: false })
+        .then(() => queries.invalidateQueries({ queryKey: INBOX_KEY }));
     }
   };
 }

@@ -2,6 +2,7 @@ export const inbox = {
   title: 'Notifications',
   bellUnread: 'Notifications, {{total}} unread',
   unread: 'New',
+  readAll: 'Mark all as read',
   slot: 'Slot {{slot}}',
   empty: 'No notifications yet',
   emptyHint: 'Requested, confirmed and rescheduled appointments appear here.',
