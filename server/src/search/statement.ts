@@ -57,14 +57,20 @@ const TEXT_MATCHES = ['plate', ...Object.values(OWN_KIND)].map(
   (kind) => `kind = '${kind}' and ${startsWith('key', kind === 'plate' ? PLATE : CODE)}`,
 );
 
+/**
+ * A search covers one location or all of the user's, and row-level security hides any others. So the range says as
+ * much as the list, and costs less for each row.
+ */
+const AMONG_LOCATIONS = `location_id between ${FIRST_LOCATION} and ${LAST_LOCATION}`;
+
 /** For a row with `location_id` and `slot_start`. Only at the ends of the range does a location's own day matter. */
-const IN_SCOPE = `location_id = any (${LOCATIONS}) and (
+const IN_DATES = `(
   slot_start >= ${LAST_START} and slot_start < ${FIRST_END}
   or slot_start >= (${STARTS})[array_position(${LOCATIONS}, location_id)]
     and slot_start < (${ENDS})[array_position(${LOCATIONS}, location_id)])`;
 
-/** For a single location, this rules out the others far more cheaply than the list does. */
-const AMONG_LOCATIONS = `location_id between ${FIRST_LOCATION} and ${LAST_LOCATION}`;
+/** A bare range of locations would make the planner prefer the index of schedules by location. */
+const IN_SCOPE = `(${AMONG_LOCATIONS}) is true and ${IN_DATES}`;
 
 /** Without the sub-select, the embedded database does not end an index scan at the week's end. */
 const IN_WEEK = `slot_start >= weeks.week and slot_start < (select weeks.week + interval '168 hours')`;
@@ -91,13 +97,13 @@ function withStatus(status: string): string {
 
 const LAST_RECEIVED = `(select slot_start ${withStatus(`'received'`)} order by slot_start desc limit 1)`;
 
-/** A list of statuses, or a bare range of locations, would make the planner prefer an index that holds no status. */
+/** One status at a time, because a list would make the planner prefer another index. */
 const OF_STATUSES = `from unnest(${STATUSES}) wanted,
-  lateral (select slot_start, id ${withStatus('wanted')} and (${AMONG_LOCATIONS}) is true offset 0) s`;
+  lateral (select slot_start, id ${withStatus('wanted')} offset 0) s`;
 
 function filedUnder(condition: string): string {
   return `select slot_start, schedule_id from search_keys
-    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${AMONG_LOCATIONS} and ${IN_SCOPE}`;
+    where company_id = ${COMPANY} and week = weeks.week and ${condition} and ${AMONG_LOCATIONS} and ${IN_DATES}`;
 }
 
 /** One week's schedules that may hold a match, read from indexes alone. */
@@ -106,18 +112,19 @@ function candidates({ type, hasText, shortlist }: SearchShape): string {
   if (!shortlist) return filed;
 
   const listed = shortlist === 'byOrders' ? `from of_orders where ${IN_WEEK} and ${IN_SCOPE}` : OF_STATUSES;
-  const withReceived = shortlist === 'byStatusOrReceived';
-  if (!hasText && !withReceived) return `select slot_start, id ${listed}`;
-
-  const isFew = `not exists (select from keys offset ${FEW_KEYS})`;
-  const weekMayMatch = [...(withReceived ? [isFew, `${LAST_RECEIVED} is not null`] : []), `exists (select ${listed})`];
-  const lookedUp =
-    shortlist === 'byStatus' ? `(select status from schedules where id = schedule_id) = any (${STATUSES})` : 'true';
   // "is true" keeps the list from becoming a join, so that it is read only when it is needed.
   const isListed = `(schedule_id in (select id ${listed})) is true`;
-  const ofMany = withReceived ? `slot_start <= ${LAST_RECEIVED} or ${isListed}` : isListed;
+  if (shortlist === 'byStatusOrReceived') {
+    return `select * from (${filed} offset 0) keys
+      where (${LAST_RECEIVED} is not null or exists (select ${listed})) and (slot_start <= ${LAST_RECEIVED} or ${isListed})`;
+  }
+  if (!hasText) return `select slot_start, id ${listed}`;
+
+  const lookedUp =
+    shortlist === 'byStatus' ? `(select status from schedules where id = schedule_id) = any (${STATUSES})` : 'true';
   return `with keys as materialized (${filed})
-    select * from keys where (${weekMayMatch.join(' or ')}) and case when ${isFew} then ${lookedUp} else ${ofMany} end`;
+    select * from keys where exists (select ${listed})
+      and case when exists (select from keys offset ${FEW_KEYS}) then ${isListed} else ${lookedUp} end`;
 }
 
 /** An order or invoice is found by its own number, or through a schedule, but not by a sibling's number. */
