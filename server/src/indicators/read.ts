@@ -22,6 +22,7 @@ function minutes(interval: string): string {
   return `coalesce(extract(epoch from ${interval}), 0)::float8 / 60`;
 }
 
+/** It reads only columns that the index `schedules_slot` holds. */
 const selectTallies = prepare<[...SpanColumns, now: Instant], Tally>(`
   select vehicle_type as "vehicleType", cargo_type as "cargoType",
     count(*)::int as total,
