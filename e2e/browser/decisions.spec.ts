@@ -5,6 +5,7 @@ test('Acceptance check 3: Confirm and notify', async ({ phone, otherPhone, stand
   const truck = await standIn.book({ status: 'requested' });
   await Promise.all([otherPhone.signIn(OPERATOR), phone.signIn(COORDINATOR)]);
   await phone.open(truck);
+  await expect(phone.text('For 6 Jan 2027, 10:00–11:00')).toBeInViewport();
 
   await phone.tap('Confirm');
 

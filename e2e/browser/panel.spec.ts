@@ -99,7 +99,7 @@ test("a late slot in São Paulo is on that day's Panel, at its local time, on a 
   await expect(phone.text(/^Wed, 6 Jan/)).toBeVisible();
   await expect(phone.row(truck)).toContainText('22:30–23:30');
   await phone.open(truck);
-  await expect(phone.text('6 Jan, 22:30–23:30')).toBeVisible();
+  await expect(phone.text('6 Jan 2027, 22:30–23:30')).toBeVisible();
 });
 
 test("one user's step appears on the other's Panel", async ({ phone, otherPhone, standIn }) => {

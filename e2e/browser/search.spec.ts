@@ -50,7 +50,7 @@ test('a late slot in São Paulo is found under its local day and time, on a phon
   await phone.field('From').fill('2027-01-06');
   await phone.tap('Use these dates');
 
-  await expect(results(phone)).toHaveText([/6 Jan, 22:30/]);
+  await expect(results(phone)).toHaveText([/6 Jan 2027, 22:30/]);
 });
 
 test('results page to their end, and text narrows them', async ({ phone, standIn }) => {

@@ -1,4 +1,4 @@
-import { dayAt, type Day, type Instant, type Schedule } from '@dock-scheduling/domain';
+import { dayAt, HOUR_MS, type Day, type Instant, type Schedule } from '@dock-scheduling/domain';
 import { format, parseISO } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 
@@ -31,20 +31,23 @@ export function formatDayAndTime(time: Instant | number, timezone: string): stri
   return formatInTimeZone(time, timezone, t('formats.dayAndTime'));
 }
 
-export function formatDay(day: Day, style: 'day' | 'shortDay' | 'weekday' = 'day'): string {
+type DayStyle = 'day' | 'shortDay' | 'weekday';
+
+export function formatDay(day: Day, style: DayStyle = 'day'): string {
   return format(parseISO(day), t(`formats.${style}`));
 }
 
 type Slot = Pick<Schedule, 'slotStart' | 'slotEnd'>;
 
-/** Such as `10:00–11:00`. */
+/** Such as `10:00–11:00`. The end has its day when the time alone would mislead. */
 export function formatSlotTimes({ slotStart, slotEnd }: Slot, timezone: string): string {
-  return `${formatTime(slotStart, timezone)}–${formatTime(slotEnd, timezone)}`;
+  const formatEnd = Date.parse(slotEnd) - Date.parse(slotStart) < 24 * HOUR_MS ? formatTime : formatDayAndTime;
+  return `${formatTime(slotStart, timezone)}–${formatEnd(slotEnd, timezone)}`;
 }
 
-/** Such as `6 Jan, 10:00–11:00`. */
-export function formatSlot(slot: Slot, timezone: string): string {
-  return `${formatDay(dayAt(slot.slotStart, timezone), 'shortDay')}, ${formatSlotTimes(slot, timezone)}`;
+/** Such as `6 Jan 2027, 10:00–11:00`. */
+export function formatSlot(slot: Slot, timezone: string, dayStyle?: DayStyle): string {
+  return `${formatDay(dayAt(slot.slotStart, timezone), dayStyle)}, ${formatSlotTimes(slot, timezone)}`;
 }
 
 /** Joins the parts of a line that are present. A wrapped line never starts with the dot. */

@@ -16,5 +16,11 @@ test.each([
 test("a slot is written in the location's day and time", () => {
   const slot = { slotStart: '2027-01-07T01:30:00.000Z', slotEnd: '2027-01-07T03:30:00.000Z' };
 
-  expect(formatSlot(slot, 'America/Sao_Paulo')).toBe('6 Jan, 22:30–00:30');
+  expect(formatSlot(slot, 'America/Sao_Paulo')).toBe('6 Jan 2027, 22:30–00:30');
+});
+
+test('a slot of more than a day names the day on which it ends', () => {
+  const slot = { slotStart: '2027-01-06T13:00:00.000Z', slotEnd: '2027-01-07T14:00:00.000Z' };
+
+  expect(formatSlot(slot, 'America/Sao_Paulo')).toBe('6 Jan 2027, 10:00–7 Jan, 11:00');
 });

@@ -7,6 +7,8 @@ import { ActionBar } from '@/components/kit/screen';
 import { Text } from '@/components/kit/text';
 import { useDecision } from '@/hooks/schedules/use-decision';
 import { useConnection } from '@/hooks/sync/use-connection';
+import { useTimezone } from '@/hooks/use-timezone';
+import { formatSlot } from '@/lib/format';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 
@@ -18,6 +20,7 @@ const WITH_A_FORM = ['reject', 'reschedule'] as const;
 /** The answers to a request. It stays mounted when a colleague answers first, so that an open sheet does too. */
 export function DecisionBar({ schedule }: { schedule: Schedule }): ReactNode {
   const { offline } = useConnection();
+  const timezone = useTimezone(schedule.locationId);
   const { decide, sending } = useDecision({ onFailure: (message) => showToast('error', message) });
   const [sheet, setSheet] = useState<{ decision: (typeof WITH_A_FORM)[number]; seen: Schedule }>();
   const close = (): void => setSheet(undefined);
@@ -28,6 +31,9 @@ export function DecisionBar({ schedule }: { schedule: Schedule }): ReactNode {
     <>
       {open.includes('confirm') && (
         <ActionBar>
+          <Text variant="label" align="center">
+            {t('decisions.slot', { slot: formatSlot(schedule, timezone) })}
+          </Text>
           {offline && (
             <Text role="alert" variant="label" color="amber" align="center">
               {t('decisions.needsConnection')}

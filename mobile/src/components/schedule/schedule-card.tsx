@@ -30,6 +30,7 @@ export function ScheduleCard(props: ScheduleCardProps): ReactNode {
   const location = useLocation(schedule.locationId);
   const timezone = useTimezone(schedule.locationId);
   const { icon, tone } = STATUS_LOOKS[schedule.status];
+  const dayStyle = context === 'record' ? 'day' : 'shortDay';
   const lacksBay = bayCode === null && acceptsBay(schedule.status);
 
   return (
@@ -46,7 +47,7 @@ export function ScheduleCard(props: ScheduleCardProps): ReactNode {
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="label">
             {joinFacts(
-              context === 'today' ? formatSlotTimes(schedule, timezone) : formatSlot(schedule, timezone),
+              context === 'today' ? formatSlotTimes(schedule, timezone) : formatSlot(schedule, timezone, dayStyle),
               context === 'carriedOver' && t(`status.${schedule.status}`),
               showLocation && location?.name,
             )}

@@ -1,5 +1,6 @@
 export const decisions = {
   action: { confirm: 'Confirm', reject: 'Reject', reschedule: 'Reschedule', cancel: 'Cancel appointment' },
+  slot: 'For {{slot}}',
   needsConnection: 'Decisions need a connection.',
   rejectTitle: 'Reject this request',
   reason: 'Reason',
