@@ -44,11 +44,11 @@ export function ScrollBody({ children, refreshControl }: ScrollBodyProps): React
   );
 }
 
-/** Holds a screen's main action at its foot. */
+/** Holds a screen's main action at its foot, where a gloved thumb does not also hit Android's buttons. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View className="border-t border-line bg-card pt-3" style={{ paddingBottom: Math.max(bottom, 16) }}>
+    <View className="border-t border-line bg-card pt-3" style={{ paddingBottom: Math.max(bottom + 12, 16) }}>
       <View className="gap-2" style={COLUMN}>
         {children}
       </View>
