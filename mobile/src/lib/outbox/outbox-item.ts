@@ -2,6 +2,7 @@ import { ERROR_CODES, historyEventSchema, STEPS, type Base, type HistoryEvent } 
 import { z } from 'zod';
 
 import type { Refusal } from '../http/api-error';
+import { tapSchema } from '../sync/server-clock';
 
 const instant = z.iso.datetime();
 
@@ -22,8 +23,7 @@ export const outboxItemSchema = z.object({
   base: z.union([z.object({ expectedUpdatedAt: instant }), z.object({ after: z.guid() })]).nullable(),
   /** The bay that the user saw on the schedule. */
   seenBayId: z.guid().nullable(),
-  tappedAt: instant,
-  stretch: z.number().optional(),
+  ...tapSchema.shape,
   /** The server's verdict. It is the one thing that is ever added to a stored item, and it is never sent. */
   refusal: z
     .object({ code: z.enum(ERROR_CODES), message: z.string(), byOthers: z.array(historyEventSchema) })

@@ -16,7 +16,7 @@ import { bySequence, type Shelf } from '../storage/shelf';
 import type { Ports } from '../sync/ports';
 import { RetryLoop } from '../sync/retry-loop';
 import { ignore } from '../sync/serial';
-import type { ServerClock } from '../sync/server-clock';
+import { tapSchema, type ServerClock } from '../sync/server-clock';
 import { Signal } from '../sync/signal';
 import type { NewPhoto, SyncNotice } from '../sync/types';
 
@@ -32,8 +32,7 @@ export const photoEntrySchema = z.object({
   plate: z.string(),
   caption: z.string(),
   mimeType: z.string(),
-  tappedAt: z.iso.datetime(),
-  stretch: z.number().optional(),
+  ...tapSchema.shape,
   refusal: z.object({ code: z.enum([...ERROR_CODES, 'file_missing']), message: z.string() }).nullable(),
 });
 export type PhotoEntry = z.infer<typeof photoEntrySchema>;

@@ -20,11 +20,12 @@ export const clockMemorySchema = stretchMemorySchema.extend({
 });
 export type ClockMemory = z.infer<typeof clockMemorySchema>;
 
-export interface Tap {
-  tappedAt: Instant;
+export const tapSchema = z.object({
+  tappedAt: z.iso.datetime(),
   /** The stretch of the tap, if the server had not vouched for the clock in it. */
-  stretch?: number;
-}
+  stretch: z.number().optional(),
+});
+export type Tap = z.infer<typeof tapSchema>;
 
 /** The server's time as the phone knows it: the phone's clock plus the last known offset. */
 export class ServerClock {
